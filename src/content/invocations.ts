@@ -7,10 +7,10 @@ type Invocation = Pick<
 
 const QABID_BASIT_INVOCATION: Invocation = {
   invocationAr: 'يَا قَابِضُ، يَا بَاسِطُ، ارْزُقْنِي الصَّبْرَ فِي الضِّيقِ وَالشُّكْرَ فِي السَّعَةِ.',
-  invocationPhonetic: 'Yâ Qâbid, yâ Bâsit, ourzouqni s-sabra fi d-dîqi wa-ch-choukra fi s-sa‘a.',
+  invocationPhonetic: 'Yâ Qâbid, yâ Bâsit, ourzouqni s-sabra fi d-dîqi wach-choukra fi s-sa‘a.',
   invocationFr:
-    'Ô Toi qui restreins, ô Toi qui étends, accorde-moi la patience dans la gêne et la gratitude dans l’aisance.',
-  invocationEn: 'O Restrainer, O Extender, grant me patience in hardship and gratitude in plenty.',
+    'Ô Toi qui restreins, ô Toi qui étends Tes dons, accorde-moi la patience dans la gêne et la gratitude dans l’aisance.',
+  invocationEn: 'O Withholder, O Extender, grant me patience in hardship and gratitude in plenty.',
 };
 
 const KHAFID_RAFI_INVOCATION: Invocation = {
@@ -19,26 +19,26 @@ const KHAFID_RAFI_INVOCATION: Invocation = {
   invocationFr:
     'Ô Toi qui abaisses, ô Toi qui élèves, élève-moi par mon obéissance envers Toi et ne m’abaisse pas pour mon péché.',
   invocationEn:
-    'O Abaser, O Exalter, raise me through obedience to You and do not lower me for my sin.',
+    'O You who lower, O You who raise, raise me through obedience to You and do not lower me for my sin.',
 };
 
 const MOUIZZ_MOUDHILL_INVOCATION: Invocation = {
   invocationAr: 'يَا مُعِزُّ، يَا مُذِلُّ، أَعِزَّنِي بِالتَّقْوَى وَنَجِّنِي مِنْ ذُلِّ الْمَعْصِيَةِ.',
   invocationPhonetic:
-    'Yâ Mou‘izz, yâ Moudhill, a‘izzanî bi-t-taqwâ wa-najjinî min dhoulli l-ma‘siya.',
+    'Yâ Mou‘izz, yâ Moudhill, a‘izzanî bit-taqwâ wa-najjinî min dhoulli l-ma‘siya.',
   invocationFr:
     'Ô Toi qui honores, ô Toi qui humilies, honore-moi par la piété et sauve-moi de l’humiliation du péché.',
   invocationEn:
-    'O Giver of Honour, O Humbler, honour me with piety and save me from the disgrace of sin.',
+    'O Giver of Honour, O You who humble, honour me with piety and save me from the disgrace of sin.',
 };
 
 const MOUHYI_MOUMIT_INVOCATION: Invocation = {
   invocationAr: 'يَا مُحْيِي، يَا مُمِيتُ، أَحْيِنِي عَلَى طَاعَتِكَ وَأَحْسِنْ خَاتِمَتِي عِنْدَ الْمَوْتِ.',
   invocationPhonetic: 'Yâ Mouhyî, yâ Moumît, ahyinî ‘alâ tâ‘atika wa-ahsin khâtimatî ‘inda l-mawt.',
   invocationFr:
-    'Ô Toi qui donnes la vie, ô Toi qui donnes la mort, fais-moi vivre en T’obéissant et accorde-moi une bonne fin à l’heure de la mort.',
+    'Ô Toi qui donnes la vie, ô Toi qui fais mourir, fais-moi vivre en T’obéissant et accorde-moi une bonne fin à l’heure de la mort.',
   invocationEn:
-    'O Giver of Life, O Bringer of Death, let me live in obedience to You and grant me a good end when death comes.',
+    'O Giver of Life, O Giver of Death, let me live in obedience to You and grant me a good end when death comes.',
 };
 
 const MOUQADDIM_MOUAKHKHIR_INVOCATION: Invocation = {
@@ -46,40 +46,44 @@ const MOUQADDIM_MOUAKHKHIR_INVOCATION: Invocation = {
   invocationPhonetic:
     'Yâ Mouqaddim, yâ Mou’akhkhir, qaddimnî ilâ koulli khayrin wa-akhkhirnî ‘an koulli charr.',
   invocationFr:
-    'Ô Toi qui fais avancer, ô Toi qui fais reculer, fais-moi avancer vers tout bien et tiens-moi en retrait de tout mal.',
+    'Ô Toi qui fais avancer, ô Toi qui retardes, fais-moi avancer vers tout bien et tiens-moi en retrait de tout mal.',
   invocationEn:
-    'O You who bring forward, O You who hold back, bring me forward to all good and hold me back from all evil.',
+    'O Advancer, O Delayer, bring me forward to all good and hold me back from all evil.',
 };
 
 const AWWAL_AKHIR_INVOCATION: Invocation = {
   invocationAr: 'يَا أَوَّلُ، يَا آخِرُ، أَصْلِحْ أَوَّلَ أَمْرِي وَآخِرَهُ.',
   invocationPhonetic: 'Yâ Awwal, yâ Âkhir, aslih awwala amrî wa-âkhirah.',
-  invocationFr: 'Ô Premier, ô Dernier, rends bons le début et la fin de ce que j’entreprends.',
-  invocationEn: 'O First, O Last, set right the beginning and the end of what I undertake.',
+  invocationFr:
+    'Ô Toi le Premier, ô Toi le Dernier, rends bons le début et la fin de ce que j’entreprends.',
+  invocationEn:
+    'O You, the First and the Last, set right the beginning and the end of what I undertake.',
 };
 
 const ZAHIR_BATIN_INVOCATION: Invocation = {
   invocationAr: 'يَا ظَاهِرُ، يَا بَاطِنُ، طَهِّرْ ظَاهِرِي وَبَاطِنِي.',
   invocationPhonetic: 'Yâ Zâhir, yâ Bâtin, tahhir zâhirî wa-bâtinî.',
-  invocationFr: 'Ô Apparent, ô Caché, purifie en moi ce qui paraît et ce qui est caché.',
+  invocationFr:
+    'Ô Toi l’Apparent, ô Toi le Caché, purifie en moi ce qui paraît et ce qui est caché.',
   invocationEn: 'O Manifest One, O Hidden One, purify me outwardly and inwardly.',
 };
 
 const MOUNTAQIM_AFOUWW_INVOCATION: Invocation = {
   invocationAr: 'يَا مُنْتَقِمُ، يَا عَفُوُّ، أَجِرْنِي مِنْ عِقَابِكَ وَامْحُ ذُنُوبِي بِعَفْوِكَ.',
-  invocationPhonetic: 'Yâ Mountaqim, yâ ‘Afouww, ajirnî min ‘iqâbika wa-mhou dhounoûbî bi-‘afwik.',
+  invocationPhonetic: 'Yâ Mountaqim, yâ ‘Afouww, ajirnî min ‘iqâbika wamhou dhounoûbî bi-‘afwik.',
   invocationFr:
     'Ô Toi qui châties avec justice, ô Toi qui effaces les fautes, préserve-moi de Ton châtiment et efface mes péchés par Ton pardon.',
-  invocationEn: 'O Avenger, O Pardoner, spare me Your punishment and erase my sins by Your pardon.',
+  invocationEn:
+    'O You who are just in retribution, O Pardoner, spare me Your punishment and erase my sins by Your pardon.',
 };
 
 const DARR_NAFI_INVOCATION: Invocation = {
   invocationAr: 'يَا ضَارُّ، يَا نَافِعُ، اصْرِفْ عَنِّي مَا يَضُرُّنِي وَيَسِّرْ لِي مَا يَنْفَعُنِي.',
   invocationPhonetic: 'Yâ Dârr, yâ Nâfi‘, isrif ‘annî mâ yadourrounî wa-yassir lî mâ yanfa‘ounî.',
   invocationFr:
-    'Ô Toi qui éprouves, ô Toi qui accordes le bienfait, détourne de moi ce qui me nuit et facilite-moi ce qui m’est utile.',
+    'Ô Toi qui envoies l’adversité, ô Toi qui procures le bien, détourne de moi ce qui me nuit et facilite-moi ce qui m’est utile.',
   invocationEn:
-    'O You who decree harm, O You who grant benefit, turn away from me what harms me and make easy for me what benefits me.',
+    'O Sender of Adversity, O Giver of Benefit, avert from me what harms me and make easy for me what benefits me.',
 };
 
 /**
@@ -93,14 +97,14 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   1: {
     invocationAr: 'يَا رَحْمَٰنُ، اشْمَلْنِي بِرَحْمَتِكَ الْوَاسِعَةِ.',
     invocationPhonetic: 'Yâ Rahmân, ichmalnî bi-rahmatika l-wâsi‘a.',
-    invocationFr: 'Ô Tout-Miséricordieux, enveloppe-moi de Ta vaste miséricorde.',
-    invocationEn: 'O Most Merciful, enfold me in Your vast mercy.',
+    invocationFr: 'Ô Tout Miséricordieux, enveloppe-moi de Ta vaste miséricorde.',
+    invocationEn: 'O All-Merciful, enfold me in Your vast mercy.',
   },
   2: {
     invocationAr: 'يَا رَحِيمُ، ارْحَمْ ضَعْفِي وَاجْعَلْ قَلْبِي رَحِيمًا.',
-    invocationPhonetic: 'Yâ Rahîm, irham da‘fî wa-j‘al qalbî rahîmâ.',
+    invocationPhonetic: 'Yâ Rahîm, irham da‘fî waj‘al qalbî rahîmâ.',
     invocationFr:
-      'Ô Très-Miséricordieux, aie pitié de ma faiblesse et rends mon cœur miséricordieux.',
+      'Ô Très Miséricordieux, aie pitié de ma faiblesse et rends mon cœur miséricordieux.',
     invocationEn: 'O Ever-Merciful, have mercy on my weakness and make my heart merciful.',
   },
   3: {
@@ -112,7 +116,7 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   4: {
     invocationAr: 'يَا قُدُّوسُ، طَهِّرْ قَلْبِي مِنْ كُلِّ مَا لَا يُرْضِيكَ.',
     invocationPhonetic: 'Yâ Qouddoûs, tahhir qalbî min koulli mâ lâ yourdîk.',
-    invocationFr: 'Ô Très-Saint, purifie mon cœur de tout ce qui Te déplaît.',
+    invocationFr: 'Ô Très Saint, purifie mon cœur de tout ce qui Te déplaît.',
     invocationEn: 'O Most Holy, purify my heart of all that displeases You.',
   },
   5: {
@@ -135,33 +139,32 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   },
   8: {
     invocationAr: 'يَا عَزِيزُ، أَعِزَّنِي بِالْإِيمَانِ بِكَ.',
-    invocationPhonetic: 'Yâ ‘Azîz, a‘izzanî bi-l-îmâni bik.',
+    invocationPhonetic: 'Yâ ‘Azîz, a‘izzanî bil-îmâni bik.',
     invocationFr: 'Ô Tout-Puissant, donne-moi force et dignité par la foi en Toi.',
     invocationEn: 'O Almighty, give me strength and dignity through faith in You.',
   },
   9: {
     invocationAr: 'يَا جَبَّارُ، اجْبُرْ كَسْرَ قَلْبِي.',
     invocationPhonetic: 'Yâ Jabbâr, oujbour kasra qalbî.',
-    invocationFr: 'Ô Toi qui contrains et répares, répare mon cœur brisé.',
+    invocationFr: 'Ô Toi l’Irrésistible, répare mon cœur brisé.',
     invocationEn: 'O Compeller, mend my broken heart.',
   },
   10: {
     invocationAr: 'يَا مُتَكَبِّرُ، نَقِّ قَلْبِي مِنَ الْكِبْرِ وَارْزُقْنِي التَّوَاضُعَ.',
-    invocationPhonetic: 'Yâ Moutakabbir, naqqi qalbî mina l-kibri wa-rzouqni t-tawâdou‘.',
-    invocationFr: 'Ô Suprême, purifie mon cœur de l’orgueil et accorde-moi l’humilité.',
+    invocationPhonetic: 'Yâ Moutakabbir, naqqi qalbî mina l-kibri warzouqni t-tawâdou‘.',
+    invocationFr: 'Ô Toi le Suprême, purifie mon cœur de l’orgueil et accorde-moi l’humilité.',
     invocationEn: 'O Supreme, cleanse my heart of pride and grant me humility.',
   },
   11: {
     invocationAr: 'يَا خَالِقُ، أَعِنِّي عَلَى مَا خَلَقْتَنِي لَهُ.',
     invocationPhonetic: 'Yâ Khâliq, a‘innî ‘alâ mâ khalaqtanî lah.',
-    invocationFr: 'Ô Créateur, aide-moi à accomplir ce qui est le but de ma création.',
+    invocationFr: 'Ô Créateur, aide-moi à accomplir le but de ma création.',
     invocationEn: 'O Creator, help me to do what You created me for.',
   },
   12: {
     invocationAr: 'يَا بَارِئُ، أَصْلِحْ نَفْسِي كَمَا أَحْكَمْتَ خَلْقِي.',
     invocationPhonetic: 'Yâ Bâri’, aslih nafsî kamâ ahkamta khalqî.',
-    invocationFr:
-      'Ô Toi qui donnes l’existence, rends mon âme droite, comme Tu as parfait ma création.',
+    invocationFr: 'Ô Toi qui fais exister, rends mon âme droite, comme Tu as parfait ma création.',
     invocationEn: 'O Maker, set my soul right, as You have perfected my creation.',
   },
   13: {
@@ -181,7 +184,7 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   15: {
     invocationAr: 'يَا قَهَّارُ، أَعِنِّي عَلَى قَهْرِ هَوَايَ.',
     invocationPhonetic: 'Yâ Qahhâr, a‘innî ‘alâ qahri hawây.',
-    invocationFr: 'Ô Dominateur suprême, aide-moi à dominer mes passions.',
+    invocationFr: 'Ô Dominateur, aide-moi à dominer mes passions.',
     invocationEn: 'O Subduer, help me to subdue my desires.',
   },
   16: {
@@ -197,10 +200,10 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
     invocationEn: 'O Provider, grant me lawful provision that is enough for me.',
   },
   18: {
-    invocationAr: 'يَا فَتَّاحُ، افْتَحْ لِي مَا انْغَلَقَ مِنْ أَبْوَابِ الْخَيْرِ.',
-    invocationPhonetic: 'Yâ Fattâh, iftah lî ma nghalaqa min abwâbi l-khayr.',
-    invocationFr: 'Ô Toi qui ouvres, ouvre-moi les portes du bien qui se sont fermées.',
-    invocationEn: 'O Opener, open for me the doors to goodness that have closed.',
+    invocationAr: 'يَا فَتَّاحُ، افْتَحْ لِي أَبْوَابَ الْخَيْرِ وَالْفَهْمِ.',
+    invocationPhonetic: 'Yâ Fattâh, iftah lî abwâba l-khayri wal-fahm.',
+    invocationFr: 'Ô Toi qui ouvres, ouvre-moi les portes du bien et de la compréhension.',
+    invocationEn: 'O Opener, open for me the doors to goodness and understanding.',
   },
   19: {
     invocationAr: 'يَا عَلِيمُ، عَلِّمْنِي مَا أَجْهَلُ مِنْ دِينِي.',
@@ -235,19 +238,20 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   29: {
     invocationAr: 'يَا عَدْلُ، أَعِنِّي عَلَى الْعَدْلِ فِي قَوْلِي وَفِعْلِي.',
     invocationPhonetic: 'Yâ ‘Adl, a‘innî ‘ala l-‘adli fî qawlî wa-fi‘lî.',
-    invocationFr: 'Ô Juste, aide-moi à être juste dans mes paroles et mes actes.',
+    invocationFr: 'Ô Toi le Juste, aide-moi à être juste dans mes paroles et mes actes.',
     invocationEn: 'O Just One, help me to be just in word and deed.',
   },
   30: {
     invocationAr: 'يَا لَطِيفُ، الْطُفْ بِي فِي كُلِّ مَا قَدَّرْتَهُ لِي.',
     invocationPhonetic: 'Yâ Latîf, oultouf bî fî koulli mâ qaddartahou lî.',
-    invocationFr: 'Ô Doux, traite-moi avec douceur dans tout ce que Tu m’as destiné.',
-    invocationEn: 'O Gentle One, be gentle with me in all that You have decreed for me.',
+    invocationFr:
+      'Ô Toi le Subtil et Doux, traite-moi avec douceur dans tout ce que Tu m’as destiné.',
+    invocationEn: 'O Subtle and Gentle One, be gentle with me in all that You have decreed for me.',
   },
   31: {
     invocationAr: 'يَا خَبِيرُ، أَصْلِحْ مَا تَعْلَمُهُ مِنْ خَفَايَا نَفْسِي.',
     invocationPhonetic: 'Yâ Khabîr, aslih mâ ta‘lamouhou min khafâyâ nafsî.',
-    invocationFr: 'Ô Parfait Connaisseur, corrige ce que Tu sais être caché dans mon âme.',
+    invocationFr: 'Ô Parfait Connaisseur, corrige ce que Tu connais des secrets de mon âme.',
     invocationEn: 'O All-Aware, set right what You know lies hidden in my soul.',
   },
   32: {
@@ -259,19 +263,20 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   33: {
     invocationAr: 'يَا عَظِيمُ، امْلَأْ قَلْبِي تَعْظِيمًا لَكَ.',
     invocationPhonetic: 'Yâ ‘Azîm, imla’ qalbî ta‘zîman lak.',
-    invocationFr: 'Ô Immense, emplis mon cœur de vénération pour Toi.',
+    invocationFr: 'Ô Toi l’Immense, emplis mon cœur de vénération pour Toi.',
     invocationEn: 'O Magnificent One, fill my heart with reverence for You.',
   },
   34: {
     invocationAr: 'يَا غَفُورُ، اغْفِرْ زَلَّاتِي وَاسْتُرْ عُيُوبِي.',
-    invocationPhonetic: 'Yâ Ghafoûr, ighfir zallâtî wa-stour ‘ouyoûbî.',
+    invocationPhonetic: 'Yâ Ghafoûr, ighfir zallâtî wastour ‘ouyoûbî.',
     invocationFr: 'Ô Pardonneur, pardonne mes fautes et couvre mes défauts.',
     invocationEn: 'O All-Forgiving, forgive my lapses and cover my faults.',
   },
   35: {
     invocationAr: 'يَا شَكُورُ، تَقَبَّلْ عَمَلِي الْقَلِيلَ وَضَاعِفْ أَجْرِي.',
     invocationPhonetic: 'Yâ Chakoûr, taqabbal ‘amali l-qalîla wa-dâ‘if ajrî.',
-    invocationFr: 'Ô Reconnaissant, accepte le peu que j’accomplis et multiplie ma récompense.',
+    invocationFr:
+      'Ô Toi le Reconnaissant, accepte le peu que j’accomplis et multiplie ma récompense.',
     invocationEn: 'O Appreciative One, accept the little that I do and multiply my reward.',
   },
   36: {
@@ -283,13 +288,13 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   37: {
     invocationAr: 'يَا كَبِيرُ، اجْعَلْ رِضَاكَ أَكْبَرَ غَايَاتِي.',
     invocationPhonetic: 'Yâ Kabîr, ij‘al ridâka akbara ghâyâtî.',
-    invocationFr: 'Ô Très-Grand, fais de Ton agrément le plus grand de mes buts.',
+    invocationFr: 'Ô Très Grand, fais de Ton agrément le plus grand de mes buts.',
     invocationEn: 'O Most Great, make pleasing You the greatest of my aims.',
   },
   38: {
     invocationAr: 'يَا حَفِيظُ، احْفَظْ لِي دِينِي وَصِحَّتِي وَأَهْلِي.',
     invocationPhonetic: 'Yâ Hafîz, ihfaz lî dînî wa-sihhatî wa-ahlî.',
-    invocationFr: 'Ô Gardien, préserve ma religion, ma santé et ma famille.',
+    invocationFr: 'Ô Préservateur, préserve ma religion, ma santé et ma famille.',
     invocationEn: 'O Preserver, preserve my religion, my health and my family.',
   },
   39: {
@@ -302,7 +307,7 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
     invocationAr: 'يَا حَسِيبُ، اكْفِنِي هُمُومِي وَيَسِّرْ حِسَابِي.',
     invocationPhonetic: 'Yâ Hasîb, ikfinî houmoûmî wa-yassir hisâbî.',
     invocationFr:
-      'Ô Toi qui suffis et tiens compte de tout, décharge-moi de mes soucis et facilite mon jugement.',
+      'Ô Toi qui tiens compte de tout, décharge-moi de mes soucis et facilite mon jugement.',
     invocationEn: 'O Reckoner, relieve me of my worries and make my reckoning easy.',
   },
   41: {
@@ -313,9 +318,9 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   },
   42: {
     invocationAr: 'يَا كَرِيمُ، أَكْرِمْنِي بِجُودِكَ وَاجْعَلْ يَدِي سَخِيَّةً.',
-    invocationPhonetic: 'Yâ Karîm, akrimnî bi-joûdika wa-j‘al yadî sakhiyya.',
+    invocationPhonetic: 'Yâ Karîm, akrimnî bi-joûdika waj‘al yadî sakhiyya.',
     invocationFr: 'Ô Généreux, honore-moi de Tes largesses et rends ma main généreuse.',
-    invocationEn: 'O Most Generous, honour me with Your bounty and make my hand generous.',
+    invocationEn: 'O Generous One, honour me with Your bounty and make my hand generous.',
   },
   43: {
     invocationAr: 'يَا رَقِيبُ، ارْزُقْنِي مُرَاقَبَتَكَ فِي خَلْوَتِي وَبَيْنَ النَّاسِ.',
@@ -329,30 +334,30 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
     invocationPhonetic: 'Yâ Moujîb, ajib dou‘â’î bi-mâ houwa khayroun lî.',
     invocationFr:
       'Ô Toi qui exauces, réponds à mon invocation par ce qui est le meilleur pour moi.',
-    invocationEn: 'O Answerer of Prayer, answer my prayer with what is best for me.',
+    invocationEn: 'O Answerer of Prayers, answer my prayer with what is best for me.',
   },
   45: {
     invocationAr: 'يَا وَاسِعُ، وَسِّعْ عَلَيَّ مِنْ فَضْلِكَ وَعَافِيَتِكَ.',
     invocationPhonetic: 'Yâ Wâsi‘, wassi‘ ‘alayya min fadlika wa-‘âfiyatik.',
-    invocationFr: 'Ô Toi qui embrasses tout, accorde-moi largement Ta grâce et le bien-être.',
+    invocationFr: 'Ô Toi le Vaste, accorde-moi largement Ta grâce et le bien-être.',
     invocationEn: 'O All-Encompassing, grant me Your favour and well-being in abundance.',
   },
   46: {
     invocationAr: 'يَا حَكِيمُ، ارْزُقْنِي الْحِكْمَةَ فِي تَدْبِيرِ أُمُورِي.',
     invocationPhonetic: 'Yâ Hakîm, ourzouqni l-hikmata fî tadbîri oumoûrî.',
-    invocationFr: 'Ô Sage, accorde-moi la sagesse dans la conduite de mes affaires.',
+    invocationFr: 'Ô Toi le Sage, accorde-moi la sagesse dans la conduite de mes affaires.',
     invocationEn: 'O All-Wise, grant me wisdom in managing my affairs.',
   },
   47: {
     invocationAr: 'يَا وَدُودُ، اجْعَلْنِي مِمَّنْ تُحِبُّهُمْ وَيُحِبُّونَكَ.',
     invocationPhonetic: 'Yâ Wadoûd, ij‘alnî mimman touhibbouhoum wa-youhibboûnak.',
-    invocationFr: 'Ô Tout-Aimant, place-moi parmi ceux que Tu aimes et qui T’aiment.',
+    invocationFr: 'Ô Très Aimant, place-moi parmi ceux que Tu aimes et qui T’aiment.',
     invocationEn: 'O Most Loving, place me among those whom You love and who love You.',
   },
   48: {
     invocationAr: 'يَا مَجِيدُ، أَطْلِقْ لِسَانِي بِتَمْجِيدِكَ.',
     invocationPhonetic: 'Yâ Majîd, atliq lisânî bi-tamjîdik.',
-    invocationFr: 'Ô Glorieux, délie ma langue pour qu’elle Te glorifie.',
+    invocationFr: 'Ô Très Glorieux, délie ma langue pour qu’elle Te glorifie.',
     invocationEn: 'O Most Glorious, free my tongue to glorify You.',
   },
   49: {
@@ -364,14 +369,14 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   },
   50: {
     invocationAr: 'يَا شَهِيدُ، أَنْتَ تَشْهَدُ عَمَلِي فَارْزُقْنِي الصِّدْقَ فِيهِ.',
-    invocationPhonetic: 'Yâ Chahîd, anta tachhadou ‘amalî fa-rzouqni s-sidqa fîh.',
+    invocationPhonetic: 'Yâ Chahîd, anta tachhadou ‘amalî farzouqni s-sidqa fîh.',
     invocationFr: 'Ô Témoin, Tu assistes à mes actes, accorde-moi donc d’y être sincère.',
     invocationEn: 'O Witness, You witness my deeds, so grant me sincerity in them.',
   },
   51: {
     invocationAr: 'يَا حَقُّ، اهْدِنِي إِلَى الْحَقِّ وَثَبِّتْنِي عَلَيْهِ.',
     invocationPhonetic: 'Yâ Haqq, ihdinî ila l-haqqi wa-thabbitnî ‘alayh.',
-    invocationFr: 'Ô Vérité, guide-moi vers la vérité et affermis-moi en elle.',
+    invocationFr: 'Ô Toi le Vrai, guide-moi vers la vérité et affermis-moi en elle.',
     invocationEn: 'O Truth, guide me to the truth and keep me firm in it.',
   },
   52: {
@@ -383,8 +388,8 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   53: {
     invocationAr: 'يَا قَوِيُّ، قَوِّنِي عَلَى فِعْلِ الْخَيْرِ.',
     invocationPhonetic: 'Yâ Qawiyy, qawwinî ‘alâ fi‘li l-khayr.',
-    invocationFr: 'Ô Très-Fort, donne-moi la force de faire le bien.',
-    invocationEn: 'O All-Strong, give me the strength to do good.',
+    invocationFr: 'Ô Toi le Fort, donne-moi la force de faire le bien.',
+    invocationEn: 'O Strong One, give me the strength to do good.',
   },
   54: {
     invocationAr: 'يَا مَتِينُ، ثَبِّتْ عَزْمِي عِنْدَ الشَّدَائِدِ.',
@@ -401,25 +406,25 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   56: {
     invocationAr: 'يَا حَمِيدُ، أَلْهِمْنِي حَمْدَكَ فِي كُلِّ حِينٍ.',
     invocationPhonetic: 'Yâ Hamîd, alhimnî hamdaka fî koulli hîn.',
-    invocationFr: 'Ô Digne de louange, inspire-moi de Te louer à tout moment.',
+    invocationFr: 'Ô Toi qui es digne de louange, inspire-moi de Te louer à tout moment.',
     invocationEn: 'O Praiseworthy One, inspire me to praise You at all times.',
   },
   57: {
     invocationAr: 'يَا مُحْصِي، اغْفِرْ لِي مَا أَحْصَيْتَ مِنْ ذُنُوبِي.',
     invocationPhonetic: 'Yâ Mouhsî, ighfir lî mâ ahsayta min dhounoûbî.',
     invocationFr: 'Ô Toi qui dénombres tout, pardonne-moi les péchés dont Tu as tenu le compte.',
-    invocationEn: 'O Enumerator, forgive me the sins that You have counted.',
+    invocationEn: 'O You who count all, forgive me the sins that You have counted.',
   },
   58: {
     invocationAr: 'يَا مُبْدِئُ، بَارِكْ لِي فِي كُلِّ خَيْرٍ أَبْدَأُ بِهِ.',
     invocationPhonetic: 'Yâ Moubdi’, bârik lî fî koulli khayrin abda’ou bih.',
-    invocationFr: 'Ô Toi qui commences la création, bénis pour moi tout bien que j’entreprends.',
+    invocationFr: 'Ô Initiateur, bénis pour moi tout bien que j’entreprends.',
     invocationEn: 'O Originator, bless for me every good thing that I begin.',
   },
   59: {
     invocationAr: 'يَا مُعِيدُ، أَعِنِّي عَلَى الْعَمَلِ لِيَوْمِ الْمَعَادِ.',
     invocationPhonetic: 'Yâ Mou‘îd, a‘innî ‘ala l-‘amali li-yawmi l-ma‘âd.',
-    invocationFr: 'Ô Toi qui refais la création, aide-moi à œuvrer pour le Jour du Retour.',
+    invocationFr: 'Ô Toi qui recrées, aide-moi à œuvrer pour le Jour du Retour.',
     invocationEn: 'O Restorer, help me to work for the Day of Return.',
   },
   60: MOUHYI_MOUMIT_INVOCATION,
@@ -445,38 +450,38 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   65: {
     invocationAr: 'يَا مَاجِدُ، جُدْ عَلَيَّ بِنُبْلِ الْأَخْلَاقِ.',
     invocationPhonetic: 'Yâ Mâjid, joud ‘alayya bi-noubli l-akhlâq.',
-    invocationFr: 'Ô Noble, fais-moi don d’un noble caractère.',
-    invocationEn: 'O Noble One, bestow on me a noble character.',
+    invocationFr: 'Ô Illustre, fais-moi don d’un noble caractère.',
+    invocationEn: 'O Illustrious One, bestow on me a noble character.',
   },
   66: {
     invocationAr: 'يَا وَاحِدُ، ثَبِّتْنِي عَلَى تَوْحِيدِكَ.',
     invocationPhonetic: 'Yâ Wâhid, thabbitnî ‘alâ tawhîdik.',
-    invocationFr: 'Ô Unique, affermis-moi dans la foi en Ton unicité.',
+    invocationFr: 'Ô Toi l’Unique, affermis-moi dans la foi en Ton unicité.',
     invocationEn: 'O You who are One, keep me firm in the belief in Your oneness.',
   },
   67: {
     invocationAr: 'يَا أَحَدُ، اجْعَلْ عِبَادَتِي خَالِصَةً لَكَ وَحْدَكَ.',
     invocationPhonetic: 'Yâ Ahad, ij‘al ‘ibâdatî khâlisatan laka wahdak.',
-    invocationFr: 'Ô Toi qui es Un, fais que mon adoration soit vouée à Toi seul.',
-    invocationEn: 'O Unique One, make my worship sincere, for You alone.',
+    invocationFr: 'Ô Toi l’Un, fais que mon adoration soit vouée à Toi seul.',
+    invocationEn: 'O One and Only, make my worship sincere, for You alone.',
   },
   68: {
     invocationAr: 'يَا صَمَدُ، اقْضِ حَاجَتِي وَلَا تُحْوِجْنِي إِلَى غَيْرِكَ.',
     invocationPhonetic: 'Yâ Samad, iqdi hâjatî wa-lâ touhwijnî ilâ ghayrik.',
-    invocationFr: 'Ô Recours absolu, réponds à mon besoin et ne me fais dépendre que de Toi.',
+    invocationFr: 'Ô Recours suprême, réponds à mon besoin et ne me fais dépendre que de Toi.',
     invocationEn: 'O Eternal Refuge, fulfil my need and let me depend on none but You.',
   },
   69: {
     invocationAr: 'يَا قَادِرُ، يَسِّرْ لِي مَا عَجَزْتُ عَنْهُ.',
     invocationPhonetic: 'Yâ Qâdir, yassir lî mâ ‘ajaztou ‘anh.',
     invocationFr: 'Ô Toi qui peux tout, facilite-moi ce que je n’ai pas pu accomplir.',
-    invocationEn: 'O All-Able, make easy for me what I have been unable to do.',
+    invocationEn: 'O Able One, make easy for me what I have been unable to do.',
   },
   70: {
     invocationAr: 'يَا مُقْتَدِرُ، اصْرِفْ عَنِّي بِقُدْرَتِكَ مَا لَا أُطِيقُ.',
     invocationPhonetic: 'Yâ Mouqtadir, isrif ‘annî bi-qoudratika mâ lâ outîq.',
     invocationFr: 'Ô Omnipotent, écarte de moi, par Ta puissance, ce que je ne peux supporter.',
-    invocationEn: 'O Omnipotent One, turn away from me, by Your power, what I cannot bear.',
+    invocationEn: 'O Omnipotent One, spare me, by Your power, what I cannot bear.',
   },
   71: MOUQADDIM_MOUAKHKHIR_INVOCATION,
   72: MOUQADDIM_MOUAKHKHIR_INVOCATION,
@@ -493,21 +498,21 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   78: {
     invocationAr: 'يَا مُتَعَالِي، نَزِّهْ قَلْبِي عَنْ كُلِّ ظَنٍّ لَا يَلِيقُ بِكَ.',
     invocationPhonetic: 'Yâ Mouta‘âlî, nazzih qalbî ‘an koulli zannin lâ yalîqou bik.',
-    invocationFr: 'Ô Sublime, éloigne mon cœur de toute pensée indigne de Toi.',
+    invocationFr: 'Ô Toi le Sublime, éloigne mon cœur de toute pensée indigne de Toi.',
     invocationEn: 'O Most Exalted, keep my heart free of any thought unworthy of You.',
   },
   79: {
     invocationAr: 'يَا بَرُّ، أَفِضْ عَلَيَّ مِنْ بِرِّكَ وَاجْعَلْنِي مِنَ الْأَبْرَارِ.',
-    invocationPhonetic: 'Yâ Barr, afid ‘alayya min birrika wa-j‘alnî mina l-abrâr.',
+    invocationPhonetic: 'Yâ Barr, afid ‘alayya min birrika waj‘alnî mina l-abrâr.',
     invocationFr: 'Ô Bienfaisant, comble-moi de Ta bonté et place-moi parmi les gens de bien.',
     invocationEn:
       'O Source of Goodness, shower me with Your goodness and place me among the virtuous.',
   },
   80: {
     invocationAr: 'يَا تَوَّابُ، وَفِّقْنِي لِتَوْبَةٍ صَادِقَةٍ وَاقْبَلْهَا مِنِّي.',
-    invocationPhonetic: 'Yâ Tawwâb, waffiqnî li-tawbatin sâdiqatin wa-qbalhâ minnî.',
+    invocationPhonetic: 'Yâ Tawwâb, waffiqnî li-tawbatin sâdiqatin waqbalhâ minnî.',
     invocationFr:
-      'Ô Toi qui accueilles le repentir, conduis-moi à un repentir sincère et accepte-le de moi.',
+      'Ô Toi qui agrées le repentir, conduis-moi à un repentir sincère et accepte-le de moi.',
     invocationEn: 'O Accepter of Repentance, lead me to sincere repentance and accept it from me.',
   },
   81: MOUNTAQIM_AFOUWW_INVOCATION,
@@ -516,23 +521,22 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
     invocationAr: 'يَا رَءُوفُ، ارْأَفْ بِي وَخَفِّفْ عَنِّي كُلَّ مَشَقَّةٍ.',
     invocationPhonetic: 'Yâ Ra’oûf, ir’af bî wa-khaffif ‘annî koulla machaqqa.',
     invocationFr: 'Ô Compatissant, aie compassion de moi et allège toutes mes peines.',
-    invocationEn: 'O Most Kind, show me compassion and lighten my every hardship.',
+    invocationEn: 'O Compassionate One, show me compassion and lighten my every hardship.',
   },
   84: {
     invocationAr: 'يَا مَالِكَ الْمُلْكِ، أَعِنِّي عَلَى حُسْنِ التَّصَرُّفِ فِيمَا مَلَّكْتَنِي.',
     invocationPhonetic: 'Yâ Mâlika l-Moulk, a‘innî ‘alâ housni t-tasarroufi fîmâ mallaktanî.',
     invocationFr:
       'Ô Maître de la royauté, aide-moi à bien user de ce que Tu m’as donné de posséder.',
-    invocationEn:
-      'O Owner of All Sovereignty, help me to make good use of what You have let me own.',
+    invocationEn: 'O Owner of Sovereignty, help me to make good use of what You have let me own.',
   },
   85: {
     invocationAr: 'يَا ذَا الْجَلَالِ وَالْإِكْرَامِ، امْلَأْ قَلْبِي إِجْلَالًا لَكَ وَأَكْرِمْنِي بِرِضَاكَ.',
-    invocationPhonetic: 'Yâ Dha l-Jalâli wa-l-Ikrâm, imla’ qalbî ijlâlan laka wa-akrimnî bi-ridâk.',
+    invocationPhonetic: 'Yâ Dhal-Jalâli wal-Ikrâm, imla’ qalbî ijlâlan laka wa-akrimnî bi-ridâk.',
     invocationFr:
-      'Ô Détenteur de la majesté et de la générosité, emplis mon cœur de révérence pour Toi et honore-moi de Ton agrément.',
+      'Ô Toi qui es plein de majesté et de largesse, emplis mon cœur de révérence pour Toi et honore-moi de Ton agrément.',
     invocationEn:
-      'O Lord of Majesty and Honour, fill my heart with awe of You and honour me with Your approval.',
+      'O Lord of Majesty and Bounty, fill my heart with awe of You and honour me with Your approval.',
   },
   86: {
     invocationAr: 'يَا مُقْسِطُ، أَعِنِّي عَلَى إِنْصَافِ النَّاسِ وَأَدَاءِ حُقُوقِهِمْ.',
@@ -543,30 +547,29 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   87: {
     invocationAr: 'يَا جَامِعُ، اجْمَعْنِي بِأَحِبَّتِي فِي جَنَّتِكَ.',
     invocationPhonetic: 'Yâ Jâmi‘, ijma‘nî bi-ahibbatî fî jannatik.',
-    invocationFr: 'Ô Toi qui rassembles, réunis-moi avec ceux que j’aime dans Ton Paradis.',
+    invocationFr: 'Ô Rassembleur, réunis-moi avec ceux que j’aime dans Ton Paradis.',
     invocationEn: 'O Gatherer, gather me with those I love in Your Paradise.',
   },
   88: {
     invocationAr: 'يَا غَنِيُّ، ارْحَمْ فَقْرِي وَحَاجَتِي إِلَيْكَ.',
     invocationPhonetic: 'Yâ Ghaniyy, irham faqrî wa-hâjatî ilayk.',
-    invocationFr:
-      'Ô Toi qui Te passes de tout, aie pitié de ma pauvreté et du besoin que j’ai de Toi.',
+    invocationFr: 'Ô Toi qui Te suffis, aie pitié de ma pauvreté et du besoin que j’ai de Toi.',
     invocationEn: 'O Self-Sufficient One, have mercy on my poverty and my need of You.',
   },
   89: {
     invocationAr: 'يَا مُغْنِي، أَغْنِ قَلْبِي بِالْقَنَاعَةِ.',
-    invocationPhonetic: 'Yâ Moughnî, aghni qalbî bi-l-qanâ‘a.',
+    invocationPhonetic: 'Yâ Moughnî, aghni qalbî bil-qanâ‘a.',
     invocationFr: 'Ô Toi qui enrichis, enrichis mon cœur par le contentement.',
     invocationEn: 'O Enricher, enrich my heart with contentment.',
   },
   // Al-Mâni‘ is invoked with its counterpart Al-Mou‘tî, which is not in the list.
   90: {
     invocationAr: 'يَا مُعْطِي، يَا مَانِعُ، أَعْطِنِي مَا يُصْلِحُنِي وَامْنَعْ عَنِّي مَا يُؤْذِينِي.',
-    invocationPhonetic: 'Yâ Mou‘tî, yâ Mâni‘, a‘tinî mâ youslihounî wa-mna‘ ‘annî mâ you’dhînî.',
+    invocationPhonetic: 'Yâ Mou‘tî, yâ Mâni‘, a‘tinî mâ youslihounî wamna‘ ‘annî mâ you’dhînî.',
     invocationFr:
       'Ô Toi qui donnes, ô Toi qui empêches, donne-moi ce qui est bon pour moi et écarte de moi ce qui me nuit.',
     invocationEn:
-      'O Giver, O Withholder, give me what is good for me and keep from me what hurts me.',
+      'O Giver, O Preventer, give me what is good for me and keep from me what hurts me.',
   },
   91: DARR_NAFI_INVOCATION,
   92: DARR_NAFI_INVOCATION,
@@ -587,12 +590,12 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
     invocationPhonetic: 'Yâ Badî‘, ourzouqni t-tafakkoura fî badâ’i‘i khalqik.',
     invocationFr:
       'Ô Créateur sans modèle, accorde-moi de méditer sur les merveilles de Ta création.',
-    invocationEn: 'O Incomparable Originator, lead me to reflect on the wonders of Your creation.',
+    invocationEn: 'O Peerless Originator, lead me to reflect on the wonders of Your creation.',
   },
   96: {
     invocationAr: 'يَا بَاقِي، حَبِّبْ إِلَيَّ مَا يَبْقَى أَجْرُهُ عِنْدَكَ.',
     invocationPhonetic: 'Yâ Bâqî, habbib ilayya mâ yabqâ ajrouhou ‘indak.',
-    invocationFr: 'Ô Toi qui demeures, fais-moi aimer ce dont la récompense demeure auprès de Toi.',
+    invocationFr: 'Ô Éternel, fais-moi aimer ce dont la récompense demeure auprès de Toi.',
     invocationEn: 'O Everlasting One, make me love the deeds whose reward endures with You.',
   },
   97: {
@@ -605,13 +608,13 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
     invocationAr: 'يَا رَشِيدُ، أَرْشِدْنِي إِلَى الصَّوَابِ فِي كُلِّ أَمْرٍ.',
     invocationPhonetic: 'Yâ Rachîd, archidnî ila s-sawâbi fî koulli amr.',
     invocationFr:
-      'Ô Toi qui diriges avec droiture, dirige-moi en toute chose vers ce qui est juste.',
-    invocationEn: 'O Guide to the Right Way, direct me to what is right in every matter.',
+      'Ô Toi qui diriges avec justesse, dirige-moi en toute chose vers ce qui est juste.',
+    invocationEn: 'O Unerring Guide, direct me to what is right in every matter.',
   },
   99: {
     invocationAr: 'يَا صَبُورُ، أَعِنِّي عَلَى الصَّبْرِ عِنْدَ الْبَلَاءِ.',
     invocationPhonetic: 'Yâ Saboûr, a‘innî ‘ala s-sabri ‘inda l-balâ’.',
-    invocationFr: 'Ô Patient, aide-moi à patienter dans l’épreuve.',
+    invocationFr: 'Ô Très Patient, aide-moi à patienter dans l’épreuve.',
     invocationEn: 'O Most Patient, help me to be patient in times of trial.',
   },
 };
