@@ -1,4 +1,5 @@
-import type { Phoneme } from './phonemes';
+import type { Phoneme, Pronunciation } from './phonemes';
+import type { Stem } from './searchQuery';
 
 export const NO_MATCH = Infinity;
 /** Added when the text stops before the last phoneme. Exceeds any sum of spelling costs. */
@@ -52,13 +53,19 @@ function getCost(
 }
 
 /**
- * Reads `text` as a Latin spelling of `phonemes`. Returns the number of regional spellings that
- * this takes, plus PREFIX_COST if `text` is incomplete, or NO_MATCH.
+ * Reads `stem` as a Latin spelling of `pronunciation`. Returns the number of regional spellings
+ * that this takes, plus PREFIX_COST if `stem` is incomplete, or NO_MATCH.
  */
 export function getSpellingCost(
-  text: string,
-  phonemes: readonly Phoneme[],
+  stem: Stem,
+  pronunciation: Pronunciation,
   allowsTypo: boolean,
 ): number {
-  return getCost(text, 0, phonemes, 0, allowsTypo);
+  // Most names are rejected here, which is several times faster than trying their spellings.
+  const foreignLetters = stem.letterMask & ~pronunciation.letterMask;
+  const hasSeveralForeignLetters = (foreignLetters & (foreignLetters - 1)) !== 0;
+  if (allowsTypo ? hasSeveralForeignLetters : foreignLetters !== 0) return NO_MATCH;
+  if (stem.needsSunLetter && !pronunciation.startsWithSunLetter) return NO_MATCH;
+
+  return getCost(stem.letters, 0, pronunciation.phonemes, 0, allowsTypo);
 }

@@ -1,3 +1,5 @@
+import { getLetterMask } from './searchText';
+
 /** One way to write a phoneme in Latin letters. Empty `letters` leave the phoneme unwritten. */
 interface Spelling {
   readonly letters: string;
@@ -6,6 +8,14 @@ interface Spelling {
 }
 
 export type Phoneme = readonly Spelling[];
+
+export interface Pronunciation {
+  readonly phonemes: readonly Phoneme[];
+  /** Every letter that some spelling of `phonemes` uses. */
+  readonly letterMask: number;
+  /** Whether the article assimilates to the first consonant, as in Ar-Rahmân. */
+  readonly startsWithSunLetter: boolean;
+}
 
 /** `common` and `regional` list spellings separated by spaces; "-" is the empty spelling. */
 function createPhoneme(common: string, regional = ''): Phoneme {
@@ -43,7 +53,7 @@ const PHONEMES: Readonly<Record<string, Phoneme>> = {
   [FATHA + SUPERSCRIPT_ALEF]: LONG_A,
   آ: LONG_A,
   [`${KASRA}ي`]: createPhoneme('i ii ee iy', 'e y ie ei ea iiy eey'),
-  [`${DAMMA}و`]: createPhoneme('u ou uu oo uw ouw', 'o w oe uv ow oow uuw'),
+  [`${DAMMA}و`]: createPhoneme('u ou uu oo uw ouw', 'o w oe uv ov ow oow uuw'),
   ء: HAMZA,
   أ: HAMZA,
   إ: HAMZA,
@@ -85,6 +95,7 @@ const INNER_ARTICLE = createPhoneme('l al el ul oul', '- il ol');
 
 const ARTICLE = /^ال/;
 const CONJUNCTION_AND_ARTICLE = /^و\u064eال/;
+const SUN_LETTER = /^(?:ال)?[تثدذرزسشصضطظلن]/;
 const SHADDA_AND_SUKUN = /[\u0651\u0652]/g;
 const CASE_VOWEL = /[\u064e-\u0650]$/;
 /** A long vowel is a vowel mark and the letter after it; every other phoneme is one character. */
@@ -107,7 +118,14 @@ function parseWord(word: string, wordIndex: number): Phoneme[] {
   return [...conjunction, INNER_ARTICLE, ...phonemes];
 }
 
-/** Returns the phonemes of fully vowelled Arabic `words`, without the article of the first. */
-export function parsePhonemes(words: readonly string[]): Phoneme[] {
-  return words.map((word) => word.replace(SHADDA_AND_SUKUN, '')).flatMap(parseWord);
+/** Parses fully vowelled Arabic `words`, leaving out the article of the first. */
+export function parsePronunciation(words: readonly string[]): Pronunciation {
+  const plainWords = words.map((word) => word.replace(SHADDA_AND_SUKUN, ''));
+  const phonemes = plainWords.flatMap(parseWord);
+  const spellings = phonemes.flat().map(({ letters }) => letters);
+  return {
+    phonemes,
+    letterMask: getLetterMask(spellings.join('')),
+    startsWithSunLetter: SUN_LETTER.test(plainWords.join(' ')),
+  };
 }

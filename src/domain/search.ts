@@ -20,7 +20,7 @@ const RANK = {
 };
 
 /** No field is half as long, so longer input is rejected before any work is done on it. */
-const MAX_QUERY_LENGTH = 120;
+const MAX_QUERY_LENGTH = 80;
 /** One typo turns almost any shorter text into a word. */
 const MIN_TYPO_LENGTH = 4;
 /** A shorter stem with a typo must be a complete name in common spellings. */
@@ -39,11 +39,10 @@ function scoreNumber({ name }: IndexEntry, digits: string): number {
 
 function scoreLatinName(entry: IndexEntry, query: SearchQuery): number {
   let score = entry.phonetic.includes(query.text) ? RANK.nameSubstring : NO_MATCH;
-  for (const { letters, needsSunLetter } of query.latinStems) {
-    if (needsSunLetter && !entry.startsWithSunLetter) continue;
-    score = Math.min(score, getSpellingCost(letters, entry.phonemes, false));
-    for (const phonemes of entry.laterWordPhonemes) {
-      score = Math.min(score, RANK.laterNameWord + getSpellingCost(letters, phonemes, false));
+  for (const stem of query.latinStems) {
+    score = Math.min(score, getSpellingCost(stem, entry.pronunciation, false));
+    for (const laterWord of entry.laterWords) {
+      score = Math.min(score, RANK.laterNameWord + getSpellingCost(stem, laterWord, false));
     }
   }
   return score;
@@ -92,10 +91,9 @@ function scoreEntryWithTypo(entry: IndexEntry, query: SearchQuery): number {
     query.words.every((queryWord) => hasTypoMatch(words, queryWord)),
   );
   let score = hasTranslationMatch ? RANK.exactTranslation : NO_MATCH;
-  for (const { letters, needsSunLetter } of query.latinStems) {
-    if (needsSunLetter && !entry.startsWithSunLetter) continue;
-    const cost = getSpellingCost(letters, entry.phonemes, true);
-    if (cost === 0 || letters.length >= MIN_LOOSE_TYPO_LENGTH) score = Math.min(score, cost);
+  for (const stem of query.latinStems) {
+    const cost = getSpellingCost(stem, entry.pronunciation, true);
+    if (cost === 0 || stem.letters.length >= MIN_LOOSE_TYPO_LENGTH) score = Math.min(score, cost);
   }
   return score;
 }
@@ -111,7 +109,7 @@ function rankNames(getScore: (entry: IndexEntry) => number): Name[] {
     .map(({ name }) => name);
 }
 
-/** Returns the names that match `query`, best match first; NAMES itself when nothing is excluded. */
+/** Returns the names that match `query`, best match first. A blank query returns NAMES itself. */
 export function searchNames(query: string): readonly Name[] {
   const input = query.trim();
   if (input.length > MAX_QUERY_LENGTH) return [];

@@ -1,6 +1,6 @@
 import { NAMES } from '../content/names';
 import type { Name } from '../content/types';
-import { parsePhonemes, type Phoneme } from './phonemes';
+import { parsePronunciation, type Pronunciation } from './phonemes';
 import { normalizeText, removeSpaces } from './searchText';
 
 export interface IndexedText {
@@ -13,18 +13,15 @@ export interface IndexedText {
 /** The searchable fields of one name, normalised. */
 export interface IndexEntry {
   readonly name: Name;
-  readonly phonemes: readonly Phoneme[];
-  /** For the two compound names, the phonemes from each later word on: "Moulk", "Ikrâm". */
-  readonly laterWordPhonemes: readonly (readonly Phoneme[])[];
-  readonly startsWithSunLetter: boolean;
+  readonly pronunciation: Pronunciation;
+  /** For the two compound names, the pronunciation from each later word on: "Moulk", "Ikrâm". */
+  readonly laterWords: readonly Pronunciation[];
   readonly phonetic: string;
   /** The Arabic name without spaces, with and without its article. */
   readonly arabicForms: readonly string[];
   readonly translations: readonly IndexedText[];
   readonly gloss: IndexedText;
 }
-
-const SUN_LETTER = /^(?:ال)?[تثدذرزسشصضطظلن]/;
 
 function indexText(source: string): IndexedText {
   const text = normalizeText(source);
@@ -44,9 +41,8 @@ function createEntry(name: Name): IndexEntry {
   const words = name.arabic.split(' ');
   return {
     name,
-    phonemes: parsePhonemes(words),
-    laterWordPhonemes: words.slice(1).map((_, index) => parsePhonemes(words.slice(index + 1))),
-    startsWithSunLetter: SUN_LETTER.test(name.arabicPlain),
+    pronunciation: parsePronunciation(words),
+    laterWords: words.slice(1).map((_, index) => parsePronunciation(words.slice(index + 1))),
     phonetic: normalizeText(name.phonetic),
     arabicForms: getArabicForms(name),
     translations: [indexText(name.translationFr), indexText(name.translationEn)],

@@ -1,8 +1,9 @@
-import { normalizeText, removeSpaces } from './searchText';
+import { getLetterMask, normalizeText, removeSpaces } from './searchText';
 
 /** What may be the name itself in a Latin query, once a possible article is removed. */
-interface Stem {
+export interface Stem {
   readonly letters: string;
+  readonly letterMask: number;
   /** Whether the article was assimilated (ar-, ach-), which only a sun letter allows. */
   readonly needsSunLetter: boolean;
 }
@@ -41,7 +42,11 @@ function doubleLongVowels(text: string): string {
 }
 
 function createStem(letters: string, needsSunLetter: boolean): Stem {
-  return { letters: letters.replace(DOUBLED_CONSONANT, '$1'), needsSunLetter };
+  return {
+    letters: letters.replace(DOUBLED_CONSONANT, '$1'),
+    letterMask: getLetterMask(letters),
+    needsSunLetter,
+  };
 }
 
 /** "alim" may be ‘Alîm, al-im or a-lim, so every reading is returned. */

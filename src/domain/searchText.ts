@@ -38,6 +38,16 @@ export function removeSpaces(text: string): string {
   return text.replace(/ /g, '');
 }
 
+/** The set of Latin letters in `text`, one bit each. Digits are left out. */
+export function getLetterMask(text: string): number {
+  let mask = 0;
+  for (let index = 0; index < text.length; index += 1) {
+    const alphabetIndex = text.charCodeAt(index) - 'a'.charCodeAt(0);
+    if (alphabetIndex >= 0) mask |= 1 << alphabetIndex;
+  }
+  return mask;
+}
+
 /** Whether at most one insertion, deletion, substitution or transposition separates two words. */
 export function isWithinOneEdit(first: string, second: string): boolean {
   if (Math.abs(first.length - second.length) > 1) return false;
