@@ -49,7 +49,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     phonetic: 'As-Salâm',
     translationFr: 'La Source de paix',
     translationEn: 'The Source of Peace',
-    translationAr: 'البريء من كل عيب وآفة',
+    translationAr: 'الذي لا يلحقه عيب ولا آفة',
     themeIds: ['protection'],
   },
   {
@@ -794,7 +794,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     id: 88,
     arabic: 'الْغَنِيُّ',
     phonetic: 'Al-Ghaniyy',
-    translationFr: 'Celui qui Se suffit',
+    translationFr: 'Celui qui Se suffit à Lui-même',
     translationEn: 'The Self-Sufficient',
     translationAr: 'الذي لا يحتاج إلى أحد',
     themeIds: ['oneness'],

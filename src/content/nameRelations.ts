@@ -14,6 +14,9 @@ const NEAR_SYNONYM_GROUPS: readonly (readonly number[])[] = [
   [3, 7, 77, 84], // ruling
   [8, 9, 15, 53, 54, 69, 70], // mighty
   [7, 9, 15], // dominating
+  [3, 15, 84], // holding all authority
+  [8, 9, 10, 15], // supreme
+  [15, 25], // subduing
   [39, 69, 70], // having power over all things
 
   // Majesty
@@ -22,12 +25,14 @@ const NEAR_SYNONYM_GROUPS: readonly (readonly number[])[] = [
   [33, 45], // immense
   [36, 75, 78], // above all things
   [42, 48, 65, 85], // noble
+  [24, 42, 85], // honouring
   [48, 56, 65], // worthy of glory
 
   // Creation and resurrection
   [11, 12, 13, 58, 95], // creating
   [49, 59, 60], // reviving
   [49, 59, 87], // raising for the Judgement
+  [9, 59], // restoring
   [20, 61], // taking souls
 
   // Providence
@@ -42,7 +47,7 @@ const NEAR_SYNONYM_GROUPS: readonly (readonly number[])[] = [
 
   // Knowledge
   [7, 19, 27, 31, 43, 50], // aware of all things
-  [19, 26, 31, 50], // missing nothing
+  [19, 26, 31, 50, 57], // missing nothing
   [19, 31, 45, 57], // encompassing in knowledge
   [30, 31, 76], // knowing what is hidden
   [7, 27, 39, 43, 50], // watching
@@ -68,7 +73,7 @@ const NEAR_SYNONYM_GROUPS: readonly (readonly number[])[] = [
   [25, 81, 91], // afflicting
 
   // Oneness and permanence
-  [66, 67, 95], // without peer
+  [66, 67, 68, 95], // without peer
   [63, 64, 68, 88], // self-sufficient
   [62, 74, 96, 97], // outlasting creation
   [62, 63, 68, 96], // eternal

@@ -1,3 +1,5 @@
+import { INVOCATIONS } from './invocations';
+import { MEANINGS } from './meanings';
 import { NAME_ENTRIES, type NameEntry } from './nameEntries';
 import type { Language, Name } from './types';
 import { VERSE_REFERENCES } from './verseReferences';
@@ -17,24 +19,27 @@ const TRANSLATION_FIELDS = {
 } as const;
 const MEANING_FIELDS = { fr: 'meaningFr', en: 'meaningEn', ar: 'meaningAr' } as const;
 
-function createName(entry: NameEntry): Name {
-  const verseReference = VERSE_REFERENCES[entry.id];
-  const verse = verseReference && VERSES[verseReference.verseRef];
-  if (!verseReference || !verse) {
-    throw new Error(`Missing verse for name id ${entry.id}`);
+function getRequiredValue<Key extends string | number, Value>(
+  table: Readonly<Record<Key, Value>>,
+  key: Key,
+  tableName: string,
+): Value {
+  const value = table[key];
+  if (value === undefined) {
+    throw new RangeError(`${tableName} has no entry for key ${key}`);
   }
+  return value;
+}
+
+function createName(entry: NameEntry): Name {
+  const verseReference = getRequiredValue(VERSE_REFERENCES, entry.id, 'VERSE_REFERENCES');
 
   return {
     ...entry,
-    meaningFr: '',
-    meaningEn: '',
-    meaningAr: '',
-    invocationAr: '',
-    invocationPhonetic: '',
-    invocationFr: '',
-    invocationEn: '',
+    ...getRequiredValue(MEANINGS, entry.id, 'MEANINGS'),
+    ...getRequiredValue(INVOCATIONS, entry.id, 'INVOCATIONS'),
     ...verseReference,
-    ...verse,
+    ...getRequiredValue(VERSES, verseReference.verseRef, 'verses.generated.json'),
     arabicPlain: entry.arabic.replace(ARABIC_DIACRITICS, ''),
     audioFile: `${String(entry.id).padStart(3, '0')}.mp3`,
   };
