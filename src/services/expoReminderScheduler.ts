@@ -1,5 +1,20 @@
 import { getCalendars } from 'expo-localization';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  PermissionStatus,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import * as v from 'valibot';
 
@@ -30,30 +45,30 @@ function getTimeZone(): string | null {
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+  await setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: i18n.t('reminder.channelName'),
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
   });
 }
 
 /** Android lets the user block a channel while the app's permission stays granted. */
 async function isAndroidChannelBlocked(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
-  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
+  const channel = await getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === AndroidImportance.NONE;
 }
 
 async function getPermission(): Promise<ReminderPermission> {
   // On Android 13+, `granted` can be true while notifications are disabled; `status` covers both.
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status !== Notifications.PermissionStatus.GRANTED) return 'denied';
+  const { status } = await getPermissionsAsync();
+  if (status !== PermissionStatus.GRANTED) return 'denied';
   return (await isAndroidChannelBlocked()) ? 'denied' : 'granted';
 }
 
 async function requestPermission(): Promise<ReminderPermission> {
   // Android 13 may show no permission dialog until the app has a channel.
   await createAndroidChannel();
-  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   return getPermission();
 }
 
@@ -65,11 +80,11 @@ async function schedule(
   body: string,
 ): Promise<string> {
   await createAndroidChannel();
-  return Notifications.scheduleNotificationAsync({
+  return scheduleNotificationAsync({
     identifier: REMINDER_NOTIFICATION_ID,
     content: { title, body, sound: true, data: { hour, minute, nameId, timeZone: getTimeZone() } },
     trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.DAILY,
+      type: SchedulableTriggerInputTypes.DAILY,
       channelId: ANDROID_CHANNEL_ID,
       hour,
       minute,
@@ -78,7 +93,7 @@ async function schedule(
 }
 
 async function getSchedule(): Promise<ReminderSchedule | null> {
-  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  const requests = await getAllScheduledNotificationsAsync();
   const request = requests.find(({ identifier }) => identifier === REMINDER_NOTIFICATION_ID);
   if (!request) return null;
 
@@ -94,20 +109,20 @@ function subscribeToTaps(listener: (nameId: unknown) => void): () => void {
   // The native module stores each response before it emits the event. Consuming the stored response
   // in both cases delivers a tap once, even when its event arrives just after the subscription.
   function deliverPendingTap(): void {
-    const response = Notifications.getLastNotificationResponse();
+    const response = getLastNotificationResponse();
     if (!response) return;
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     listener(response.notification.request.content.data?.nameId);
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(deliverPendingTap);
+  const subscription = addNotificationResponseReceivedListener(deliverPendingTap);
   deliverPendingTap();
   return () => subscription.remove();
 }
 
 export function createExpoReminderScheduler(): ReminderScheduler {
   // Decides how a notification is presented while the app is in the foreground.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -120,7 +135,7 @@ export function createExpoReminderScheduler(): ReminderScheduler {
     requestPermission,
     getPermission,
     schedule,
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancel: cancelScheduledNotificationAsync,
     getSchedule,
     subscribeToTaps,
   };
