@@ -13,13 +13,15 @@ const DARK_BACKGROUND = '#0B1520';
 // Release is the default, so that a missing variable cannot ship a build with network access.
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
-/** Declared by Expo's template or by a library, and never used by the app. */
+/** Expo's template or a library can add these to the manifest; the app never uses them. */
 const UNUSED_PERMISSIONS = [
   'android.permission.RECORD_AUDIO',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   // Firebase Messaging, which expo-notifications links for push notifications.
   'com.google.android.c2dm.permission.RECEIVE',
+  // Play Install Referrer, which expo-notifications links through expo-application.
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
 /** A development build needs these to reach Metro and to show React Native's debug overlay. */
