@@ -5,12 +5,14 @@ import type { Language, ThemeId } from '../content/types';
 export const MASTERY_STATES = ['mastered', 'learning', 'new'] as const;
 export const QUIZ_DIRECTIONS = ['arToMeaning', 'meaningToAr'] as const;
 export const PAIRS_LEVELS = [4, 6, 8] as const;
+export const REVIEW_KINDS = ['firstTime', 'due', 'early'] as const;
 export const REMINDER_MODES = ['fixed', 'nextToLearn'] as const;
 export const GAP_OPTIONS = [0, 1, 3] as const;
 
 export type MasteryState = (typeof MASTERY_STATES)[number];
 export type QuizDirection = (typeof QUIZ_DIRECTIONS)[number];
 export type PairsLevel = (typeof PAIRS_LEVELS)[number];
+export type ReviewKind = (typeof REVIEW_KINDS)[number];
 export type GapSeconds = (typeof GAP_OPTIONS)[number];
 
 export type ByNameId<Entry> = Readonly<Record<number, Entry>>;
@@ -73,8 +75,9 @@ export interface LastResults {
 export interface ReviewMemory {
   readonly stability: number;
   readonly difficulty: number;
-  readonly firstReviewDate: string;
   readonly lastReviewDate: string;
+  /** What the name was on `lastReviewDate`: never met, due, or answered ahead of its due date. */
+  readonly lastReviewKind: ReviewKind;
 }
 
 export interface ReviewEntry {

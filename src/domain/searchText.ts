@@ -1,3 +1,5 @@
+import { toWesternDigits } from './digits';
+
 /** Letters that Unicode decomposition leaves apart from the letter that people type instead. */
 const LETTER_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/ı/g, 'i'],
@@ -10,25 +12,18 @@ const LETTER_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
 
 /** Accents, Arabic vowel marks, hamza (decomposition turns most into marks) and tatweel. */
 const IGNORED_CHARACTERS = /[\p{M}\u0621\u0640]/gu;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** A hamza's seat may double a long vowel: الرؤوف and الرءوف are the same word. */
 const REPEATED_ARABIC_VOWELS = /([اوي])\1+/g;
 const SEPARATORS = /[^a-z0-9\u0627-\u064a]+/g;
 
-/** Both Arabic-Indic digit ranges start at a multiple of 16. */
-function convertDigit(digit: string): string {
-  return String(digit.charCodeAt(0) % 16);
-}
-
 /** Reduces `text` to words of plain lowercase Latin or Arabic letters and digits, single-spaced. */
 export function normalizeText(text: string): string {
-  let result = text.normalize('NFKD').toLowerCase();
+  let result = toWesternDigits(text).normalize('NFKD').toLowerCase();
   for (const [pattern, replacement] of LETTER_REPLACEMENTS) {
     result = result.replace(pattern, replacement);
   }
   return result
     .replace(IGNORED_CHARACTERS, '')
-    .replace(ARABIC_INDIC_DIGITS, convertDigit)
     .replace(REPEATED_ARABIC_VOWELS, '$1')
     .replace(SEPARATORS, ' ')
     .trim();

@@ -1,0 +1,51 @@
+import { NAME_IDS } from '../content/names';
+import { addDistinctNames } from './distinctNames';
+import { type GetRandomNumber, shuffleItems } from './random';
+
+const OPTION_COUNT = 4;
+
+export const QUIZ_LENGTHS = [10, 20] as const;
+
+export interface QuizQuestion {
+  nameId: number;
+  optionIds: number[];
+}
+
+interface QuizOptions {
+  sourceIds: readonly number[];
+  questionCount: number;
+  getRandomNumber: GetRandomNumber;
+}
+
+export function createQuiz({
+  sourceIds,
+  questionCount,
+  getRandomNumber,
+}: QuizOptions): QuizQuestion[] {
+  function addOptions(selectedIds: number[], candidateIds: readonly number[]): number[] {
+    return addDistinctNames({
+      selectedIds,
+      candidateIds,
+      targetCount: OPTION_COUNT,
+      getRandomNumber,
+    });
+  }
+
+  return shuffleItems([...new Set(sourceIds)], getRandomNumber)
+    .slice(0, questionCount)
+    .map((nameId) => {
+      const sourceOptionIds = addOptions([nameId], sourceIds);
+      const optionIds = addOptions(sourceOptionIds, NAME_IDS);
+      return { nameId, optionIds: shuffleItems(optionIds, getRandomNumber) };
+    });
+}
+
+/** `chosenIds` holds the chosen option of each question, in order. */
+export function getMissedIds(
+  questions: readonly QuizQuestion[],
+  chosenIds: readonly number[],
+): number[] {
+  return questions
+    .filter((question, index) => chosenIds[index] !== question.nameId)
+    .map((question) => question.nameId);
+}
