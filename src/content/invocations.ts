@@ -158,7 +158,7 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   11: {
     invocationAr: 'يَا خَالِقُ، أَعِنِّي عَلَى مَا خَلَقْتَنِي لَهُ.',
     invocationPhonetic: 'Yâ Khâliq, a‘innî ‘alâ mâ khalaqtanî lah.',
-    invocationFr: 'Ô Créateur, aide-moi à accomplir le but de ma création.',
+    invocationFr: 'Ô Créateur, aide-moi à accomplir ce pour quoi Tu m’as donné la vie.',
     invocationEn: 'O Creator, help me to do what You created me for.',
   },
   12: {
@@ -221,7 +221,7 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
     invocationAr: 'يَا سَمِيعُ، اسْمَعْ شَكْوَايَ وَفَرِّجْ هَمِّي.',
     invocationPhonetic: 'Yâ Samî‘, isma‘ chakwâya wa-farrij hammî.',
     invocationFr: 'Ô Toi qui entends tout, entends ma plainte et dissipe mon souci.',
-    invocationEn: 'O All-Hearing, hear my plea and relieve my worry.',
+    invocationEn: 'O All-Hearing, hear my lament and relieve my worry.',
   },
   27: {
     invocationAr: 'يَا بَصِيرُ، بَصِّرْنِي بِعُيُوبِي وَأَعِنِّي عَلَى إِصْلَاحِهَا.',
@@ -251,7 +251,7 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   31: {
     invocationAr: 'يَا خَبِيرُ، أَصْلِحْ مَا تَعْلَمُهُ مِنْ خَفَايَا نَفْسِي.',
     invocationPhonetic: 'Yâ Khabîr, aslih mâ ta‘lamouhou min khafâyâ nafsî.',
-    invocationFr: 'Ô Parfait Connaisseur, corrige ce que Tu connais des secrets de mon âme.',
+    invocationFr: 'Ô Parfait Connaisseur, corrige ce que Tu sais être caché au fond de mon âme.',
     invocationEn: 'O All-Aware, set right what You know lies hidden in my soul.',
   },
   32: {
@@ -307,7 +307,7 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
     invocationAr: 'يَا حَسِيبُ، اكْفِنِي هُمُومِي وَيَسِّرْ حِسَابِي.',
     invocationPhonetic: 'Yâ Hasîb, ikfinî houmoûmî wa-yassir hisâbî.',
     invocationFr:
-      'Ô Toi qui tiens compte de tout, décharge-moi de mes soucis et facilite mon jugement.',
+      'Ô Toi qui tiens compte de tout, décharge-moi de mes soucis et facilite-moi la reddition des comptes.',
     invocationEn: 'O Reckoner, relieve me of my worries and make my reckoning easy.',
   },
   41: {
@@ -370,7 +370,7 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   50: {
     invocationAr: 'يَا شَهِيدُ، أَنْتَ تَشْهَدُ عَمَلِي فَارْزُقْنِي الصِّدْقَ فِيهِ.',
     invocationPhonetic: 'Yâ Chahîd, anta tachhadou ‘amalî farzouqni s-sidqa fîh.',
-    invocationFr: 'Ô Témoin, Tu assistes à mes actes, accorde-moi donc d’y être sincère.',
+    invocationFr: 'Ô Témoin, Tu es témoin de mes actes, accorde-moi donc d’y être sincère.',
     invocationEn: 'O Witness, You witness my deeds, so grant me sincerity in them.',
   },
   51: {
@@ -412,8 +412,8 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   57: {
     invocationAr: 'يَا مُحْصِي، اغْفِرْ لِي مَا أَحْصَيْتَ مِنْ ذُنُوبِي.',
     invocationPhonetic: 'Yâ Mouhsî, ighfir lî mâ ahsayta min dhounoûbî.',
-    invocationFr: 'Ô Toi qui dénombres tout, pardonne-moi les péchés dont Tu as tenu le compte.',
-    invocationEn: 'O You who count all, forgive me the sins that You have counted.',
+    invocationFr: 'Ô Toi qui dénombres tout, pardonne-moi mes péchés, dont Tu as tenu le compte.',
+    invocationEn: 'O You who count all, forgive me my sins, which You have counted.',
   },
   58: {
     invocationAr: 'يَا مُبْدِئُ، بَارِكْ لِي فِي كُلِّ خَيْرٍ أَبْدَأُ بِهِ.',
@@ -553,7 +553,8 @@ export const INVOCATIONS: Readonly<Record<number, Invocation>> = {
   88: {
     invocationAr: 'يَا غَنِيُّ، ارْحَمْ فَقْرِي وَحَاجَتِي إِلَيْكَ.',
     invocationPhonetic: 'Yâ Ghaniyy, irham faqrî wa-hâjatî ilayk.',
-    invocationFr: 'Ô Toi qui Te suffis, aie pitié de ma pauvreté et du besoin que j’ai de Toi.',
+    invocationFr:
+      'Ô Toi qui Te suffis à Toi-même, aie pitié de ma pauvreté et du besoin que j’ai de Toi.',
     invocationEn: 'O Self-Sufficient One, have mercy on my poverty and my need of You.',
   },
   89: {
