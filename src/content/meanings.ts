@@ -18,7 +18,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningEn:
       'He makes His mercy reach His servants, and the believers in particular. Ar-Rahmân expresses the breadth of mercy; Ar-Rahîm, its constant action.',
     meaningAr:
-      'الذي يوصل رحمته إلى عباده، ويخصّ المؤمنين بمزيد منها. فالرحمن يدلّ على سعة الرحمة، والرحيم على وصولها إلى المرحوم.',
+      'الذي يوصل رحمته إلى عباده، ويخصّ المؤمنين بمزيد منها. فالرحمن يدلّ على سعة الرحمة، والرحيم على وصولها إلى من يشاء.',
   },
   3: {
     meaningFr:
@@ -48,7 +48,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningEn:
       'He keeps His servants safe from fear, and no one need fear injustice from Him. He also confirms the truthfulness of His messengers and keeps His promise.',
     meaningAr:
-      'الذي يهب عباده الأمن من الخوف، ويأمن الخلق من ظلمه. وهو الذي يصدّق رسله بالآيات ويصدق عباده وعده.',
+      'الذي يهب عباده الأمن من الخوف، ويأمن الخلق من ظلمه. وهو الذي يصدّق رسله بالآيات ويفي لعباده بوعده.',
   },
   7: {
     meaningFr:
@@ -91,9 +91,9 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
   },
   12: {
     meaningFr:
-      'Il fait passer les êtres du néant à l’existence, distincts les uns des autres et en harmonie. Al-Khâliq dit qu’Il détermine ; Al-Bâri’, qu’Il réalise.',
+      'Il fait passer les êtres du néant à l’existence, distincts les uns des autres et en harmonie. Al-Khâliq indique qu’Il détermine ; Al-Bâri’, qu’Il réalise.',
     meaningEn:
-      'He brings beings from nothingness into existence, distinct from one another and in harmony. Al-Khâliq says that He determines; Al-Bâri’, that He brings about.',
+      'He produces creatures from nothing, distinct from one another and in harmony. Al-Khâliq indicates that He determines; Al-Bâri’, that He brings into being.',
     meaningAr:
       'الذي يُخرج الكائنات من العدم إلى الوجود متمايزة متناسقة. فالخلق هو التقدير، والبرء هو الإيجاد على وفقه.',
   },
@@ -156,7 +156,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il restreint la subsistance de qui Il veut, par sagesse, et reprend les âmes à leur terme. On mentionne ce nom avec Al-Bâsit, Celui qui étend Ses dons.',
     meaningEn:
-      'In His wisdom He restricts the provision of whom He wills, and He takes souls at their term. This name is mentioned with Al-Bâsit, the Extender.',
+      'In His wisdom He restricts the provision of whom He wills, and He takes souls at their appointed time. This name is mentioned with Al-Bâsit, the Extender.',
     meaningAr:
       'الذي يضيّق الرزق على من يشاء بحكمته، ويقبض الأرواح عند آجالها. ويُذكر مقرونًا بالباسط.',
   },
@@ -164,7 +164,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il élargit la subsistance de qui Il veut et épanouit les cœurs. Avec Al-Qâbid, ce nom rappelle que l’aisance comme la gêne viennent de Lui.',
     meaningEn:
-      'He enlarges the provision of whom He wills and gladdens hearts. With Al-Qâbid, this name recalls that both ease and hardship come from Him.',
+      'He enlarges the provision of whom He wills and gladdens hearts. With Al-Qâbid, this name is a reminder that both ease and hardship come from Him.',
     meaningAr:
       'الذي يوسّع الرزق لمن يشاء بفضله ويشرح الصدور. ويدلّ مع القابض على أن السعة والضيق بيده.',
   },
@@ -179,7 +179,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il élève en rang qui Il veut, par la foi, le savoir et les bonnes œuvres. Avec Al-Khâfid, ce nom rappelle que tout rang dépend de Lui.',
     meaningEn:
-      'He raises in rank whom He wills, through faith, knowledge and good deeds. With Al-Khâfid, this name recalls that every rank depends on Him.',
+      'He raises in rank whom He wills, through faith, knowledge and good deeds. With Al-Khâfid, this name is a reminder that every rank depends on Him.',
     meaningAr:
       'الذي يُعلي درجات من يشاء بالإيمان والعلم والعمل الصالح. ويدلّ مع الخافض على أن المنازل كلها بيده.',
   },
@@ -228,9 +228,9 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
   },
   30: {
     meaningFr:
-      'Il connaît les choses les plus fines et traite Ses serviteurs avec douceur. Il leur fait parvenir le bien par des voies qu’ils ne soupçonnent pas.',
+      'Il connaît les choses les plus subtiles et traite Ses serviteurs avec douceur. Il leur fait parvenir le bien par des voies qu’ils ne soupçonnent pas.',
     meaningEn:
-      'He knows the finest of things and treats His servants gently. He brings them good by ways that they do not suspect.',
+      'He knows the subtlest of things and treats His servants gently. He brings them good in ways that they do not perceive.',
     meaningAr: 'العالم بدقائق الأمور، الرفيق بعباده. يوصل إليهم مصالحهم من طرق خفية لا يشعرون بها.',
   },
   31: {
@@ -258,9 +258,9 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
   },
   34: {
     meaningFr:
-      'Il couvre les péchés de qui revient à Lui, si graves soient-ils, et lui épargne le châtiment. Al-Ghaffâr dit que Son pardon se répète ; Al-Ghafoûr, qu’il est ample et entier.',
+      'Il couvre les péchés de qui revient à Lui, si graves soient-ils, et lui épargne le châtiment. Al-Ghaffâr indique que Son pardon se répète ; Al-Ghafoûr, qu’il est ample et entier.',
     meaningEn:
-      'He covers the sins of those who return to Him, however grave, and spares them punishment. Al-Ghaffâr says that His forgiveness is repeated; Al-Ghafoûr, that it is ample and complete.',
+      'He covers the sins of those who return to Him, however grave, and spares them punishment. Al-Ghaffâr indicates that His forgiveness is repeated; Al-Ghafoûr, that it is ample and complete.',
     meaningAr:
       'الذي يستر ذنوب من رجع إليه مهما عظمت، ويقيه عقوبتها. فالغفّار يدلّ على تكرار المغفرة، والغفور على سعتها وتمامها.',
   },
@@ -297,7 +297,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il fait parvenir à chaque être la nourriture qui le maintient en vie. Le nom signifie aussi Celui qui a pouvoir sur toute chose et qui en a la garde.',
     meaningEn:
-      'He brings each being the nourishment that keeps it alive. The name also means the One who has power over all things and keeps them.',
+      'He brings each being the nourishment that keeps it alive. The name also means the One who has power over all things and watches over them.',
     meaningAr:
       'الذي يوصل إلى كل مخلوق القوت الذي يحيا به. ومن معانيه أيضًا المقتدر على كل شيء الحافظ له.',
   },
@@ -305,7 +305,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il tient le compte des actes et rétribue chacun en conséquence. Le nom signifie aussi qu’Il suffit à qui s’en remet à Lui.',
     meaningEn:
-      'He takes account of deeds and recompenses each person accordingly. The name also means that He suffices whoever relies on Him.',
+      'He takes account of deeds and recompenses each person accordingly. The name also means that He is sufficient for whoever relies on Him.',
     meaningAr: 'الذي يحاسب عباده على أعمالهم ويجازيهم بها. وهو أيضًا الكافي لمن توكّل عليه.',
   },
   41: {
@@ -379,7 +379,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
   },
   50: {
     meaningFr:
-      'Rien ne se passe sans qu’Il en soit témoin. Au Jour du Jugement, Il attestera de ce que chacun a fait.',
+      'Rien ne se passe sans qu’Il en soit témoin. Au Jour du Jugement, Il témoignera de ce que chacun a fait.',
     meaningEn:
       'Nothing happens without His witnessing it. On the Day of Judgement, He will testify to what each person has done.',
     meaningAr: 'المطّلع على كل ما يجري فلا يغيب عنه شيء. ويشهد على الخلق يوم القيامة بما عملوا.',
@@ -461,7 +461,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il fait mourir chaque être au terme qu’Il lui a fixé. On mentionne ce nom avec Al-Mouhyî, car la vie et la mort ne dépendent que de Lui.',
     meaningEn:
-      'He causes each being to die at the term that He has set. This name is mentioned with Al-Mouhyî, for life and death depend on Him alone.',
+      'He causes each being to die at the time that He has set. This name is mentioned with Al-Mouhyî, for life and death depend on Him alone.',
     meaningAr:
       'الذي يتوفّى كل حيّ عند أجله الذي قدّره له. ويُذكر مقرونًا بالمحيي، لأن الحياة والموت بيده وحده.',
   },
@@ -477,7 +477,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il subsiste par Lui-même et fait subsister tout le reste. Sans Lui, rien ne durerait un seul instant.',
     meaningEn:
-      'He subsists by Himself and sustains everything else. Without Him, nothing would last for a single moment.',
+      'He is self-subsisting and sustains everything else. Without Him, nothing would last for a single moment.',
     meaningAr: 'القائم بنفسه، المقيم لكل ما سواه. لا بقاء لشيء لحظة واحدة إلا به.',
   },
   64: {
@@ -544,7 +544,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il retarde ou place en arrière ce qu’Il veut, selon Sa sagesse. Avec Al-Mouqaddim, ce nom rappelle que chaque chose a son heure et sa place.',
     meaningEn:
-      'He delays or puts back what He wills, according to His wisdom. With Al-Mouqaddim, this name recalls that everything has its time and its place.',
+      'He delays or holds back what He wills, according to His wisdom. With Al-Mouqaddim, this name is a reminder that everything has its time and its place.',
     meaningAr: 'الذي يؤجّل ما يشاء ويؤخّر من يشاء بحكمته. ويدلّ مع المقدّم على أن لكل شيء وقته وموضعه.',
   },
   73: {
@@ -552,7 +552,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
       'Son existence n’a pas de commencement : rien ne Le précède, et tout vient de Lui. On mentionne ce nom avec Al-Âkhir, le Dernier.',
     meaningEn:
       'His existence has no beginning: nothing precedes Him, and everything comes from Him. This name is mentioned with Al-Âkhir, the Last.',
-    meaningAr: 'الذي لا بداية لوجوده، فلم يسبقه شيء، وكل ما سواه من خلقه. ويُذكر مقرونًا بالآخر.',
+    meaningAr: 'الذي لا بداية لوجوده، فلم يسبقه شيء، وكل ما سواه مخلوق له. ويُذكر مقرونًا بالآخِر.',
   },
   74: {
     meaningFr:
@@ -590,7 +590,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningEn:
       'He transcends the limits of creatures and all that is wrongly ascribed to Him. This name shares its root with Al-‘Aliyy and stresses His transcendence.',
     meaningAr:
-      'المرتفع عن صفات المخلوقين وعن كل ما يُنسب إليه باطلًا. وهو بمعنى العليّ مع زيادة في التنزيه.',
+      'الذي علا على كل شيء، وتنزّه عن نقائص المخلوقين وعن كل ما يُنسب إليه باطلًا. وهو بمعنى العليّ مع زيادة في التنزيه.',
   },
   79: {
     meaningFr:
@@ -616,25 +616,25 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
   },
   82: {
     meaningFr:
-      'Il efface les fautes et renonce à les punir. Al-Ghafoûr dit qu’Il les couvre ; Al-‘Afouww, qu’Il n’en laisse aucune trace.',
+      'Il efface les fautes et renonce à les punir. Al-Ghafoûr indique qu’Il les couvre ; Al-‘Afouww, qu’Il n’en laisse aucune trace.',
     meaningEn:
-      'He erases sins and forgoes their punishment. Al-Ghafoûr says that He covers them; Al-‘Afouww, that He leaves no trace of them.',
+      'He erases sins and forgoes their punishment. Al-Ghafoûr indicates that He covers them; Al-‘Afouww, that He leaves no trace of them.',
     meaningAr: 'الذي يمحو السيئات ويترك المؤاخذة بها. فالمغفرة ستر للذنب، والعفو محو لأثره.',
   },
   83: {
     meaningFr:
-      'Sa compassion est la forme la plus tendre de la miséricorde. Il allège les peines et n’impose à personne plus qu’il ne peut porter.',
+      'Sa compassion est la forme la plus tendre de la miséricorde. Il allège les peines et n’impose à personne une charge au-dessus de ses forces.',
     meaningEn:
       'His compassion is the most tender form of mercy. He eases hardship and burdens no one beyond what they can bear.',
     meaningAr: 'ذو الرأفة، وهي أبلغ الرحمة وأرقّها. يخفّف عن عباده، ولا يحمّلهم فوق طاقتهم.',
   },
   84: {
     meaningFr:
-      'Toute royauté Lui appartient : Il accorde le pouvoir et le reprend comme Il veut. Al-Malik dit qu’Il règne ; ce nom, qu’Il possède le règne lui-même.',
+      'Toute royauté Lui appartient : Il accorde le pouvoir et le reprend comme Il veut. Al-Malik indique qu’Il règne ; ce nom, qu’Il possède le règne lui-même.',
     meaningEn:
-      'All sovereignty belongs to Him: He grants power and takes it back as He wills. Al-Malik says that He reigns; this name, that He owns sovereignty itself.',
+      'All sovereignty belongs to Him: He grants power and takes it back as He wills. Al-Malik indicates that He reigns; this name, that He owns sovereignty itself.',
     meaningAr:
-      'الذي له الملك كله، يعطيه من يريد ويسلبه ممّن يريد. فهو الملك الآمر، وهو المالك لكل ملك.',
+      'الذي له المُلك كله، يعطيه من يريد ويسلبه ممّن يريد. فالمَلِك يدلّ على نفاذ أمره، ومالك المُلك على أن المُلك نفسه له.',
   },
   85: {
     meaningFr:
@@ -646,9 +646,9 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
   },
   86: {
     meaningFr:
-      'Il donne à chacun sa juste part et rend son droit à l’opprimé. Al-‘Adl dit qu’Il est juste ; Al-Mouqsit, qu’Il établit l’équité entre Ses créatures.',
+      'Il donne à chacun sa juste part et rend son droit à l’opprimé. Al-‘Adl indique qu’Il est juste ; Al-Mouqsit, qu’Il établit l’équité entre Ses créatures.',
     meaningEn:
-      'He gives each their fair share and restores the rights of the oppressed. Al-‘Adl says that He is just; Al-Mouqsit, that He establishes equity among His creatures.',
+      'He gives each their fair share and restores the rights of the oppressed. Al-‘Adl indicates that He is just; Al-Mouqsit, that He establishes equity among His creatures.',
     meaningAr:
       'الذي يعطي كل ذي حقّ حقّه، وينصف المظلوم من ظالمه. فالعدل يدلّ على تنزّهه عن الظلم، والمقسط على إقامته الإنصاف بين خلقه.',
   },
@@ -668,9 +668,9 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
   },
   89: {
     meaningFr:
-      'Il met à l’abri du besoin qui Il veut, par les biens ou par le contentement du cœur. Al-Ghaniyy dit qu’Il est riche ; Al-Moughnî, qu’Il rend riche.',
+      'Il met à l’abri du besoin qui Il veut, par les biens ou par le contentement du cœur. Al-Ghaniyy indique qu’Il est riche ; Al-Moughnî, qu’Il rend riche.',
     meaningEn:
-      'He frees from need whom He wills, through wealth or through contentment of heart. Al-Ghaniyy says that He is rich; Al-Moughnî, that He makes others rich.',
+      'He frees from need whom He wills, through wealth or through contentment of heart. Al-Ghaniyy indicates that He is rich; Al-Moughnî, that He makes others rich.',
     meaningAr:
       'الذي يكفي من يشاء من عباده بالمال أو بقناعة القلب. فهو الغنيّ في ذاته، المغني لغيره.',
   },
@@ -678,7 +678,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Il retient ce qu’Il veut, par sagesse et jamais par avarice, et écarte le mal de ceux qu’Il protège. On mentionne ce nom avec Al-Mou‘tî, Celui qui donne.',
     meaningEn:
-      'He withholds what He wills, out of wisdom and never out of meanness, and keeps harm from those He protects. This name is mentioned with Al-Mou‘tî, the Giver.',
+      'He withholds what He wills, out of wisdom and never out of miserliness, and keeps harm from those He protects. This name is mentioned with Al-Mou‘tî, the Giver.',
     meaningAr: 'الذي يمسك ما يشاء حكمةً لا بخلًا، ويدفع السوء عمّن يحفظه. ويُذكر مقرونًا بالمعطي.',
   },
   91: {
@@ -693,7 +693,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningFr:
       'Tout bien vient de Lui, et aucun moyen n’est utile sans Sa permission. Avec Ad-Dârr, ce nom rappelle que Lui seul est maître du profit et du dommage.',
     meaningEn:
-      'All good comes from Him, and no means is of use without His permission. With Ad-Dârr, this name recalls that He alone controls benefit and harm.',
+      'All good comes from Him, and nothing brings benefit without His permission. With Ad-Dârr, this name is a reminder that He alone controls benefit and harm.',
     meaningAr:
       'الذي منه كل خير، ولا ينفع سبب إلا بإذنه. ويدلّ مع الضارّ على أن النفع والضرّ بيده وحده.',
   },
@@ -703,7 +703,7 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
     meaningEn:
       'He illuminates the heavens and the earth and guides those who dwell in them. He is the Light, unlike any created light, and He lights hearts with faith.',
     meaningAr:
-      'الذي بنوره استنارت السماوات والأرض واهتدى أهلهما. ينير القلوب بالإيمان، ولا يشبهه نور مخلوق.',
+      'هو النور الذي لا يشبهه نور مخلوق. بنوره استنارت السماوات والأرض واهتدى أهلهما، وهو الذي ينير القلوب بالإيمان.',
   },
   94: {
     meaningFr:
@@ -735,17 +735,17 @@ export const MEANINGS: Readonly<Record<number, Meaning>> = {
   },
   98: {
     meaningFr:
-      'Il mène toute chose à son but, sans erreur et sans conseiller. Al-Hâdî dit qu’Il montre la voie ; Ar-Rachîd, que Sa direction est toujours sûre.',
+      'Il mène toute chose à son but, sans erreur et sans avoir besoin d’aucun conseil. Al-Hâdî indique qu’Il montre la voie ; Ar-Rachîd, que Sa direction est toujours sûre.',
     meaningEn:
-      'He leads everything to its goal, without error and without an adviser. Al-Hâdî says that He shows the way; Ar-Rachîd, that His direction is always right.',
+      'He leads everything to its goal, without error and without an adviser. Al-Hâdî indicates that He shows the way; Ar-Rachîd, that His direction is always right.',
     meaningAr:
       'الذي يسوق الأمور إلى غاياتها بلا خطأ ولا مشير. فالهادي يدلّ على بيان الطريق، والرشيد على سداد التدبير والإرشاد.',
   },
   99: {
     meaningFr:
-      'Il ne précipite rien et accorde aux pécheurs un délai jusqu’au terme fixé. As-Saboûr dit qu’Il diffère le châtiment ; Al-Halîm y ajoute l’indulgence.',
+      'Il ne précipite rien et accorde aux pécheurs un délai jusqu’au terme fixé. As-Saboûr indique qu’Il diffère le châtiment ; Al-Halîm y ajoute l’indulgence.',
     meaningEn:
-      'He hastens nothing and grants sinners respite until the appointed term. As-Saboûr says that He defers punishment; Al-Halîm adds leniency.',
+      'He hastens nothing and grants sinners respite until the appointed term. As-Saboûr indicates that He defers punishment; Al-Halîm adds leniency.',
     meaningAr:
       'الذي لا يعجّل شيئًا قبل أوانه، ويمهل العصاة إلى أجل معلوم. فالصبور يدلّ على الإمهال، والحليم يزيد عليه معنى الصفح.',
   },

@@ -31,7 +31,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     phonetic: 'Al-Malik',
     translationFr: 'Le Souverain',
     translationEn: 'The King',
-    translationAr: 'صاحب الأمر والسلطان',
+    translationAr: 'ذو السلطان الآمر الناهي',
     themeIds: ['majesty', 'power'],
   },
   {
@@ -202,7 +202,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     phonetic: 'Al-Khâfid',
     translationFr: 'Celui qui abaisse',
     translationEn: 'The One Who Lowers',
-    translationAr: 'الذي يضع من يشاء',
+    translationAr: 'الذي يحطّ منزلة من يشاء',
     themeIds: ['justice', 'power'],
   },
   {
@@ -328,7 +328,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     phonetic: 'Al-‘Aliyy',
     translationFr: 'Le Très-Haut',
     translationEn: 'The Most High',
-    translationAr: 'الذي لا رتبة فوق رتبته',
+    translationAr: 'الذي له السموّ المطلق',
     themeIds: ['majesty'],
   },
   {
@@ -373,7 +373,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     phonetic: 'Al-Jalîl',
     translationFr: 'Le Majestueux',
     translationEn: 'The Majestic',
-    translationAr: 'المتّصف بنعوت العظمة',
+    translationAr: 'ذو المهابة وكمال الصفات',
     themeIds: ['majesty'],
   },
   {
@@ -706,7 +706,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     phonetic: 'Al-Mouta‘âlî',
     translationFr: 'Le Sublime',
     translationEn: 'The Most Exalted',
-    translationAr: 'السامي فوق كل شيء',
+    translationAr: 'ذو الرفعة والتنزّه',
     themeIds: ['majesty'],
   },
   {
@@ -751,7 +751,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     phonetic: 'Ar-Ra’oûf',
     translationFr: 'Le Compatissant',
     translationEn: 'The Compassionate',
-    translationAr: 'ذو الرحمة البالغة',
+    translationAr: 'ذو الرحمة في أرقّ معانيها',
     themeIds: ['mercy'],
   },
   {
@@ -895,7 +895,7 @@ export const NAME_ENTRIES: readonly NameEntry[] = [
     phonetic: 'As-Saboûr',
     translationFr: 'Le Très Patient',
     translationEn: 'The Most Patient',
-    translationAr: 'الذي لا يعجل بالعقوبة',
+    translationAr: 'الذي يمهل العصاة إلى أجل',
     themeIds: ['mercy'],
   },
 ];
