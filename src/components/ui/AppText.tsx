@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { MAX_FONT_SCALE, TEXT_PRESETS, type TextVariant } from '@/constants/typography';
+import type { Language } from '@/content/types';
+import { useColors } from '@/hooks/useColors';
+
+const TITLE_FONT_SIZE = 18;
+
+export interface StyledTextProps extends TextProps {
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+interface AppTextProps extends StyledTextProps {
+  variant?: TextVariant;
+  /** For text that is not French. Arabic goes through `ArabicText`. */
+  language?: Language;
+}
+
+/** Declares the language of a text, so that a screen reader uses the matching voice. */
+export function getLanguageProps(language: Language): TextProps & { lang: Language } {
+  return { accessibilityLanguage: language, lang: language };
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  language,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  const preset = TEXT_PRESETS[variant];
+  const isTitle = preset.fontSize >= TITLE_FONT_SIZE;
+  return (
+    <Text
+      maxFontSizeMultiplier={isTitle ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.text}
+      {...(language && getLanguageProps(language))}
+      {...textProps}
+      style={[preset, { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

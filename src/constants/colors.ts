@@ -1,0 +1,65 @@
+/** The emerald surface looks the same in both colour schemes. */
+const HERO_COLORS = {
+  transparent: 'transparent',
+  onHero: '#FFFFFF',
+  onHeroSecondary: '#BFD6CC',
+  heroAccent: '#F2C265',
+  onHeroAccent: '#1D2A1F',
+  heroSuccess: '#7AD3AA',
+  heroDeep: '#04281F',
+  heroOverlay: 'rgba(255, 255, 255, 0.12)',
+  knownTint: 'rgba(122, 211, 170, 0.28)',
+  reviewTint: 'rgba(242, 194, 101, 0.28)',
+  heroBorder: 'rgba(242, 194, 101, 0.35)',
+};
+
+export const LIGHT_COLORS = {
+  ...HERO_COLORS,
+  background: '#F7F3EA',
+  surface: '#FFFFFF',
+  surfaceMuted: '#EFE9DB',
+  border: '#E7E0CF',
+  borderStrong: '#958C74',
+  text: '#14231E',
+  textSecondary: '#55635D',
+  primary: '#0F5A44',
+  primarySoft: '#DCEDE4',
+  onPrimary: '#FFFFFF',
+  accent: '#B8861F',
+  accentSoft: '#FBEFD0',
+  accentText: '#7A5609',
+  success: '#17693F',
+  successSoft: '#DDF2E4',
+  error: '#A8322A',
+  errorSoft: '#FBE5E1',
+  hero: '#073B2E',
+  scrim: 'rgba(7, 24, 19, 0.55)',
+  shadow: 'rgba(20, 35, 30, 0.16)',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  ...HERO_COLORS,
+  background: '#0B1520',
+  surface: '#152238',
+  surfaceMuted: '#1F2E47',
+  border: '#24344F',
+  borderStrong: '#6C7F9C',
+  text: '#F3F1EA',
+  textSecondary: '#A9B6C6',
+  primary: '#7AD3AA',
+  primarySoft: '#1B4040',
+  onPrimary: '#06231A',
+  accent: '#F2C265',
+  accentSoft: '#3A3524',
+  accentText: '#F2C265',
+  success: '#7AD3AA',
+  successSoft: '#153B33',
+  error: '#FF9C92',
+  errorSoft: '#452428',
+  hero: '#0A3A2F',
+  scrim: 'rgba(2, 6, 12, 0.72)',
+  shadow: 'rgba(0, 0, 0, 0.5)',
+};

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { getMillisecondsUntilMidnight, toLocalDate } from '@/domain/dates';
+
+import { useAppStores } from './useAppStores';
+
+/** Refreshes the date and the reminder on launch and in the foreground, and the date at midnight. */
+export function useAppLifecycle(): void {
+  const { clockStore, reminderStore } = useAppStores();
+
+  useEffect(() => {
+    let midnightTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function refreshDate(): void {
+      const now = new Date();
+      clockStore.setState({ today: toLocalDate(now) });
+      clearTimeout(midnightTimer);
+      midnightTimer = setTimeout(refreshDate, getMillisecondsUntilMidnight(now));
+    }
+
+    function handleForeground(): void {
+      refreshDate();
+      void reminderStore.getState().synchronize();
+    }
+
+    handleForeground();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      const isForeground = appState === 'active';
+      clockStore.setState({ isForeground });
+      if (isForeground) {
+        handleForeground();
+      }
+    });
+
+    return () => {
+      subscription.remove();
+      clearTimeout(midnightTimer);
+    };
+  }, [clockStore, reminderStore]);
+}
