@@ -1,6 +1,10 @@
+import { NAME_COUNT } from '../content/names';
 import { type GetRandomNumber, shuffleItems } from './random';
 
 const DAILY_RETRY_LIMIT = 2;
+
+/** The largest size takes every name of the source. */
+export const DECK_SIZES = [10, 20, NAME_COUNT] as const;
 
 export interface Flashcard {
   readonly nameId: number;

@@ -1,4 +1,5 @@
-import { NAME_IDS } from '../content/names';
+import { getName, getTranslation, NAME_IDS } from '../content/names';
+import type { Language } from '../content/types';
 import { addDistinctNames } from './distinctNames';
 import { type GetRandomNumber, shuffleItems } from './random';
 import type { PairsLevel, PairsResult } from './records';
@@ -7,6 +8,8 @@ export interface PairsCard {
   readonly nameId: number;
   readonly side: 'name' | 'meaning';
 }
+
+export type PairsCardStatus = 'faceDown' | 'faceUp' | 'matched';
 
 export interface PairsTimer {
   /** The milliseconds counted before `runningSince`. */
@@ -52,7 +55,19 @@ export function createPairsGame(level: PairsLevel, getRandomNumber: GetRandomNum
   };
 }
 
-export function isGameStarted(game: PairsGame): boolean {
+export function getCardText({ nameId, side }: PairsCard, language: Language): string {
+  const name = getName(nameId);
+  return side === 'name' ? name.phonetic : getTranslation(name, language);
+}
+
+export function getCardStatus(game: PairsGame, cardIndex: number): PairsCardStatus {
+  if (game.matchedIds.some((nameId) => nameId === game.cards[cardIndex]?.nameId)) {
+    return 'matched';
+  }
+  return game.faceUpIndexes.includes(cardIndex) ? 'faceUp' : 'faceDown';
+}
+
+function isGameStarted(game: PairsGame): boolean {
   return game.moveCount > 0 || game.faceUpIndexes.length > 0;
 }
 
@@ -85,8 +100,7 @@ function flipCard(game: PairsGame, cardIndex: number, now: number): PairsGame {
   if (
     card === undefined ||
     isMismatchShowing(game) ||
-    game.faceUpIndexes.includes(cardIndex) ||
-    game.matchedIds.includes(card.nameId)
+    getCardStatus(game, cardIndex) !== 'faceDown'
   ) {
     return game;
   }

@@ -1,10 +1,16 @@
 import { NAME_IDS } from '../content/names';
 import { addDistinctNames } from './distinctNames';
 import { type GetRandomNumber, shuffleItems } from './random';
+import type { QuizDirection } from './records';
 
 const OPTION_COUNT = 4;
 
 export const QUIZ_LENGTHS = [10, 20] as const;
+
+export const DEFAULT_QUIZ_OPTIONS: { direction: QuizDirection; questionCount: number } = {
+  direction: 'arToMeaning',
+  questionCount: QUIZ_LENGTHS[0],
+};
 
 export interface QuizQuestion {
   nameId: number;

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SummaryScreen } from '@/components/learn/SummaryScreen';
+import { NameSection } from '@/components/names/NameSection';
+import { AppText } from '@/components/ui/AppText';
+import { HeroSurface } from '@/components/ui/HeroSurface';
+import { Icon } from '@/components/ui/Icon';
+import { Star } from '@/components/ui/Star';
+import { StatTiles } from '@/components/ui/StatTiles';
+import { SPACING } from '@/constants/layout';
+import { getPairsResult, type PairsGame } from '@/domain/pairs';
+import { useRecords } from '@/hooks/useAppStores';
+import { formatDuration, formatPairsBest } from '@/locales/formatters';
+import { findPairsBest } from '@/domain/gameResults';
+
+interface PairsResultsProps {
+  game: PairsGame;
+  isNewBest: boolean;
+  onReplay: () => void;
+}
+
+export function PairsResults({ game, isNewBest, onReplay }: PairsResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const { level, moves, seconds } = getPairsResult(game);
+  const best = useRecords((records) => findPairsBest(records.pairsBests, level));
+  return (
+    <SummaryScreen
+      title={t('pairs.gameTitle', { level })}
+      action={{ label: t('pairs.replay'), onPress: onReplay }}
+    >
+      <HeroSurface style={styles.hero}>
+        <Star size={88} fill={isNewBest ? 'heroAccent' : 'heroDeep'} stroke="heroAccent">
+          <Icon
+            name={isNewBest ? 'trophy' : 'checkmark-done'}
+            color={isNewBest ? 'onHeroAccent' : 'heroAccent'}
+            size={34}
+          />
+        </Star>
+        <AppText
+          role="heading"
+          variant="heading"
+          color="onHero"
+          align="center"
+          style={styles.title}
+        >
+          {t(isNewBest ? 'pairs.newBest' : 'pairs.finished')}
+        </AppText>
+        <AppText color="onHeroSecondary" align="center">
+          {formatPairsBest(best)}
+        </AppText>
+      </HeroSurface>
+      <StatTiles
+        stats={[
+          { value: moves, label: t('pairs.moves') },
+          { value: formatDuration(seconds), label: t('pairs.time') },
+        ]}
+      />
+      <NameSection title={t('pairs.playedNames')} nameIds={game.matchedIds} />
+    </SummaryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xl },
+  title: { marginTop: SPACING.md },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { ArabicName } from '@/components/names/ArabicName';
+import { Star } from '@/components/ui/Star';
+import type { Name } from '@/content/types';
+import { useContentLayout } from '@/hooks/useContentLayout';
+
+/** The height of everything else on the Player, at the default text size. */
+const RESERVED_HEIGHT = 400;
+const MIN_SIZE = 160;
+const MAX_SIZE = 420;
+
+/** The current name, inside a star as large as the screen allows. */
+export function PlayerArtwork({ name }: { name: Name }): ReactElement {
+  const { height } = useWindowDimensions();
+  const { contentWidth } = useContentLayout();
+  const size = Math.max(
+    MIN_SIZE,
+    Math.min(MAX_SIZE, contentWidth * 0.92, height - RESERVED_HEIGHT),
+  );
+  const textWidth = size * 0.7;
+  return (
+    <Star size={size} fill="heroDeep" stroke="heroAccent">
+      <Star size={size * 0.93} stroke="heroBorder">
+        <ArabicName
+          name={name}
+          fontSize={Math.floor(size * 0.23)}
+          minFontSize={Math.floor(size * 0.15)}
+          maxWidth={textWidth}
+          style={{ maxWidth: textWidth }}
+        />
+      </Star>
+    </Star>
+  );
+}

@@ -1,0 +1,95 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MiniPlayer } from '@/components/player/MiniPlayer';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { CONTENT_COLUMN, RADIUS } from '@/constants/layout';
+import { MINI_PLAYER_GAP, TAB_BAR_HEIGHT } from '@/constants/tabBarMetrics';
+import { MAX_FONT_SCALE } from '@/constants/typography';
+import { useColors } from '@/hooks/useColors';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+
+import type { TabParamList } from './routes';
+
+const TAB_ICONS = {
+  Names: 'book',
+  Learn: 'school',
+  Progress: 'stats-chart',
+  Settings: 'settings',
+} as const;
+
+export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bottomOffset, hasMiniPlayer } = useTabBarLayout();
+
+  function openTab(route: (typeof state.routes)[number]): void {
+    // The event lets the focused tab scroll back to its top.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View role="navigation" style={[styles.container, { bottom: bottomOffset }]}>
+      {hasMiniPlayer && <MiniPlayer />}
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            boxShadow: `0 6px 20px ${colors.shadow}`,
+          },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const tabName = route.name as keyof TabParamList;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primary' : 'textSecondary';
+          const icon = TAB_ICONS[tabName];
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={t(`tabs.${tabName}`)}
+              aria-selected={isSelected}
+              onPress={() => openTab(route)}
+              style={[
+                styles.tab,
+                { backgroundColor: isSelected ? colors.primarySoft : colors.surface },
+              ]}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={22} />
+              <AppText variant="small" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.none}>
+                {t(`tabs.${tabName}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...CONTENT_COLUMN, position: 'absolute', gap: MINI_PLAYER_GAP },
+  bar: {
+    height: TAB_BAR_HEIGHT,
+    flexDirection: 'row',
+    padding: 5,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.pill,
+  },
+});
