@@ -1,0 +1,253 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { SampleName } from '../../dev/sampleRecords';
+import {
+  answerFlashcards,
+  answerQuestion,
+  dragHorizontally,
+  findPairs,
+  flipCards,
+  getButton,
+  getVisibleText,
+  openApp,
+  openMode,
+  openName,
+  openTab,
+  playQuiz,
+  pressButton,
+  searchNames,
+  selectOption,
+  selectRange,
+} from './actions';
+
+type Step = (page: Page) => Promise<unknown>;
+
+/** A screen or state: the records to start from, and the steps that lead to it. */
+export type Scene = readonly [sampleName: SampleName, ...steps: Step[]];
+
+const press =
+  (name: string | RegExp): Step =>
+  (page) =>
+    pressButton(page, name);
+const select =
+  (name: string | RegExp): Step =>
+  (page) =>
+    selectOption(page, name);
+const showTab =
+  (name: string): Step =>
+  (page) =>
+    openTab(page, name);
+const showMode =
+  (title: string): Step =>
+  (page) =>
+    openMode(page, title);
+const showName =
+  (nameId: number): Step =>
+  (page) =>
+    openName(page, nameId);
+const search =
+  (query: string): Step =>
+  (page) =>
+    searchNames(page, query);
+const setRange =
+  (first: number, last: number): Step =>
+  (page) =>
+    selectRange(page, first, last);
+const answerCards =
+  (...answers: boolean[]): Step =>
+  (page) =>
+    answerFlashcards(page, answers);
+const waitForEnd: Step = (page) => expect(getButton(page, 'Terminer')).toBeEnabled();
+const flipFlashcard: Step = (page) => page.getByTestId('flashcard-face').click();
+const turnReminderOn: Step = (page) => page.getByRole('switch').click();
+
+function scrollTo(text: string | RegExp): Step {
+  return (page) => getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
+}
+
+function reloadWithRecord(key: string, text: string): Step {
+  return async (page) => {
+    await page.evaluate((entry) => localStorage.setItem(entry.key, entry.text), { key, text });
+    await openApp(page);
+  };
+}
+
+/** With this constant as the random number, the grid holds the longest names, 84 and 85. */
+function startPairs(level: number): Step {
+  return async (page) => {
+    await openMode(page, 'Paires');
+    await page.evaluate(() => void (Math.random = () => 0.855));
+    await pressButton(page, new RegExp(`^${level} paires`));
+  };
+}
+
+function flipPairs(cardCount: number): Step {
+  return async (page) => flipCards((await findPairs(page)).flat().slice(0, cardCount));
+}
+
+const failAudio: Step = (page) =>
+  page.evaluate(() => {
+    HTMLMediaElement.prototype.play = () => {
+      throw new Error('The device refuses playback.');
+    };
+  });
+
+const failStorage: Step = (page) =>
+  page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The storage is full.');
+    };
+  });
+
+const START = press('Commencer');
+const FLASHCARDS = showMode('Flashcards');
+const QUIZ = showMode('Quiz');
+const LEARN = showTab('Apprendre');
+const PROGRESS = showTab('Progrès');
+const SETTINGS = showTab('Réglages');
+const PLAYER = press('Écoute continue');
+const REVERSE_QUIZ = select('Du sens au nom');
+const INTRODUCTIONS = [press('Continuer'), press('Continuer'), press('Continuer')];
+
+/** Every screen and state, for the screenshots and for the accessibility audit. */
+export const SCENES: Record<string, Scene> = {
+  'names-fresh': ['fresh'],
+  names: ['threeWeeks'],
+  'names-themes': ['threeWeeks', select('Thèmes')],
+  'names-search': ['threeWeeks', search('8')],
+  'names-no-result': ['threeWeeks', search('zzz')],
+  detail: ['threeWeeks', showName(5)],
+  'detail-verse': ['threeWeeks', showName(47), scrollTo('Verset')],
+  'detail-longest': ['fresh', showName(85)],
+  'theme-list': ['threeWeeks', showMode('Thèmes')],
+  'theme-detail': ['threeWeeks', showMode('Thèmes'), press(/^Justice, /)],
+  'learn-first-day': ['fresh', LEARN],
+  learn: ['threeWeeks', LEARN],
+  'learn-done': [
+    'fresh',
+    LEARN,
+    START,
+    ...INTRODUCTIONS,
+    answerCards(true, true, true),
+    press('Terminer'),
+  ],
+  'learn-nothing-due': ['allMastered', LEARN],
+  'daily-introduction': ['fresh', LEARN, START],
+  'flashcard-setup': ['threeWeeks', FLASHCARDS],
+  'flashcard-setup-theme': ['threeWeeks', FLASHCARDS, select('Un thème')],
+  'flashcard-setup-invalid-range': ['threeWeeks', FLASHCARDS, setRange(40, 12)],
+  'flashcard-setup-empty': ['allMastered', FLASHCARDS, select('Pas encore maîtrisés')],
+  'flashcard-front': ['threeWeeks', FLASHCARDS, START, answerCards(true, false, true)],
+  'flashcard-back': ['threeWeeks', FLASHCARDS, START, flipFlashcard],
+  'flashcard-front-longest': ['fresh', FLASHCARDS, setRange(85, 85), START],
+  'flashcard-back-longest': ['fresh', FLASHCARDS, setRange(85, 85), START, flipFlashcard],
+  'flashcard-drag-right': ['fresh', FLASHCARDS, START, (page) => dragHorizontally(page, 90)],
+  'flashcard-drag-left': ['fresh', FLASHCARDS, START, (page) => dragHorizontally(page, -90)],
+  'flashcard-leave': ['fresh', FLASHCARDS, START, press('Fermer')],
+  'flashcard-summary': [
+    'threeWeeks',
+    FLASHCARDS,
+    setRange(43, 47),
+    START,
+    answerCards(true, false, true, true, true),
+    waitForEnd,
+  ],
+  'quiz-setup': ['threeWeeks', QUIZ],
+  'quiz-question': ['fresh', QUIZ, START],
+  'quiz-correct': ['fresh', QUIZ, setRange(82, 85), START, (page) => answerQuestion(page, true)],
+  'quiz-wrong': ['fresh', QUIZ, START, (page) => answerQuestion(page, false)],
+  'quiz-reverse': ['fresh', QUIZ, setRange(84, 87), REVERSE_QUIZ, START],
+  'quiz-reverse-wrong': [
+    'fresh',
+    QUIZ,
+    setRange(84, 87),
+    REVERSE_QUIZ,
+    START,
+    (page) => answerQuestion(page, false),
+  ],
+  'quiz-results': [
+    'threeWeeks',
+    QUIZ,
+    setRange(43, 47),
+    START,
+    (page) => playQuiz(page, [true, true, false, true, true]),
+    waitForEnd,
+  ],
+  'quiz-perfect': [
+    'fresh',
+    QUIZ,
+    setRange(1, 2),
+    START,
+    (page) => playQuiz(page, [true, true]),
+    waitForEnd,
+  ],
+  'pairs-setup': ['threeWeeks', showMode('Paires')],
+  'pairs-4': ['fresh', startPairs(4), flipPairs(5)],
+  'pairs-6': ['fresh', startPairs(6), flipPairs(9)],
+  'pairs-8': ['fresh', startPairs(8), flipPairs(13)],
+  'pairs-results': ['fresh', startPairs(4), flipPairs(8), waitForEnd],
+  'progress-empty': ['fresh', PROGRESS],
+  progress: ['threeWeeks', PROGRESS],
+  'progress-records': ['threeWeeks', PROGRESS, scrollTo('Derniers quiz')],
+  'progress-empty-cards': ['fresh', press(/^Écouter/), PROGRESS, scrollTo('Derniers quiz')],
+  'progress-complete': ['allMastered', PROGRESS],
+  'progress-calendar': ['threeWeeks', PROGRESS, press(/calendrier$/)],
+  'progress-names': ['threeWeeks', PROGRESS, press(/^En cours, /)],
+  'progress-names-empty': ['fresh', PROGRESS, press(/^Maîtrisés, /)],
+  'progress-past-quiz': ['threeWeeks', PROGRESS, press(/^Quiz, /)],
+  player: ['fresh', PLAYER, press('Aller à un nom'), search('30'), select(/^30\. /)],
+  'player-longest': [
+    'fresh',
+    PLAYER,
+    press('Aller à un nom'),
+    search('85'),
+    select(/^85\. /),
+    (page) => page.getByRole('switch').click(),
+    press('Lecture'),
+  ],
+  'player-list': ['threeWeeks', PLAYER, press('Aller à un nom')],
+  'player-mini': ['threeWeeks', PLAYER, press('Lecture'), press('Réduire')],
+  settings: ['fresh', SETTINGS],
+  'settings-reminder': ['threeWeeks', SETTINGS, turnReminderOn],
+  'settings-reminder-denied': [
+    'fresh',
+    (page) => page.goto('/?permission=denied'),
+    SETTINGS,
+    turnReminderOn,
+  ],
+  'settings-time': ['fresh', SETTINGS, press(/^Heure, /)],
+  'settings-name': ['threeWeeks', SETTINGS, press(/^Nom, /)],
+  'settings-reset': ['threeWeeks', SETTINGS, press('Réinitialiser la progression')],
+  'settings-reset-done': [
+    'threeWeeks',
+    SETTINGS,
+    press('Réinitialiser la progression'),
+    press('Réinitialiser'),
+  ],
+  about: ['fresh', SETTINGS, press(/^À propos/)],
+  'about-credits': ['fresh', SETTINGS, press(/^À propos/), scrollTo('Versets')],
+  'audio-unavailable': ['fresh', failAudio, press(/^Écouter/)],
+  'save-failed': ['fresh', failStorage, press(/^Écouter/)],
+  'storage-corrupt': ['threeWeeks', reloadWithRecord('ihsa.streak', '{"version":1,"da')],
+  'storage-newer': ['threeWeeks', reloadWithRecord('ihsa.streak', '{"version":2}')],
+};
+
+/** Longer than every transition of the app. */
+const SETTLE_MS = 450;
+
+export async function showScene(
+  page: Page,
+  [sampleName, ...steps]: Scene,
+  languageName?: string,
+): Promise<void> {
+  await openApp(page, sampleName);
+  if (languageName) {
+    await openTab(page, 'Réglages');
+    await selectOption(page, languageName);
+    await openTab(page, 'Noms');
+  }
+  for (const runStep of steps) {
+    await runStep(page);
+  }
+  await page.waitForTimeout(SETTLE_MS);
+}
