@@ -43,14 +43,16 @@ async function readRecord(storage: KeyValueStorage, name: RecordName): Promise<L
   }
 }
 
-/** Replaces a corrupt value with what was recovered from it, once its text has a backup. */
-async function repairRecord(storage: KeyValueStorage, record: LoadedRecord): Promise<LoadedRecord> {
+/** A corrupt record whose text cannot be copied is treated as unreadable, to preserve that text. */
+async function backUpCorruptRecord(
+  storage: KeyValueStorage,
+  record: LoadedRecord,
+): Promise<LoadedRecord> {
   if (record.status !== 'corrupt' || record.text === null) {
     return record;
   }
   try {
     await storage.setItem(getBackupKey(record.name), record.text);
-    await storage.setItem(getStorageKey(record.name), serializeRecord(record.name, record.value));
     return record;
   } catch {
     return { ...record, status: 'unreadable' };
@@ -63,13 +65,22 @@ export async function loadRecords(
   onWriteError: () => void,
 ): Promise<PersistedRecords> {
   const readRecords = await Promise.all(RECORD_NAMES.map((name) => readRecord(storage, name)));
-  const records = await Promise.all(readRecords.map((record) => repairRecord(storage, record)));
+  const records = await Promise.all(
+    readRecords.map((record) => backUpCorruptRecord(storage, record)),
+  );
 
   const recordStore = createRecordStore({
     ...INITIAL_RECORDS,
     ...Object.fromEntries(records.map(({ name, value }) => [name, value])),
   });
   const enqueueWrites = createWriteQueue(storage, onWriteError);
+
+  // Each corrupt value now has a backup, and is replaced with what was recovered from it.
+  await enqueueWrites(
+    records
+      .filter(({ status }) => status === 'corrupt')
+      .map(({ name, value }) => [getStorageKey(name), serializeRecord(name, value)]),
+  );
 
   // These keys may hold intact data that this run cannot see, so they are never overwritten.
   const readOnlyNames = new Set(
