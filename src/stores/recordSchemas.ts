@@ -18,11 +18,21 @@ function createIntegerSchema(
   return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
 }
 
+/** `v.isoDate` checks only the pattern, which "2027-02-31" matches. */
+function isCalendarDate(date: string): boolean {
+  const time = Date.parse(date);
+  return !Number.isNaN(time) && new Date(time).toISOString().startsWith(date);
+}
+
 const countSchema = createIntegerSchema(0);
 const positiveCountSchema = createIntegerSchema(1);
 const nameIdSchema = createIntegerSchema(1, NAME_COUNT);
-const dateSchema = v.pipe(v.string(), v.isoDate());
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+const dateSchema = v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate));
+const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+);
 const levelSchema = v.picklist(PAIRS_LEVELS);
 
 export const nameProgressSchema = v.object({
