@@ -48,8 +48,10 @@ function partitionNames(
 
 function countAnsweredToday(records: PlanRecords, today: string): Record<ReviewKind, number> {
   const counts = { firstTime: 0, due: 0, early: 0 };
+  // As for the streak, a date one day ahead (travel west) counts as today.
+  const currentDates = [today, addDays(today, 1)];
   for (const { memory } of Object.values(records.reviewSchedule)) {
-    if (memory?.lastReviewDate === today) {
+    if (memory && currentDates.includes(memory.lastReviewDate)) {
       counts[memory.lastReviewKind] += 1;
     }
   }
