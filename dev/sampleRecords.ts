@@ -41,12 +41,14 @@ export function createSampleRecords(sampleName: SampleName, today: Date): Record
 
   /** Returns the missed names. */
   function answerNames(nameIds: readonly number[]): number[] {
-    return nameIds.filter((nameId) => {
+    const missedIds: number[] = [];
+    for (const nameId of nameIds) {
       answerCount += 1;
       const isCorrect = answerCount % errorInterval !== 0;
       actions.recordAnswer(nameId, isCorrect);
-      return !isCorrect;
-    });
+      if (!isCorrect) missedIds.push(nameId);
+    }
+    return missedIds;
   }
 
   function playDailySession(): void {

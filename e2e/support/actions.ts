@@ -118,3 +118,23 @@ export async function flipCards(cards: readonly Locator[]): Promise<void> {
     await card.click();
   }
 }
+
+/** Brings each row of the Names list into view, in order. */
+export async function scrollThroughNames(
+  page: Page,
+  visitRow: (row: Locator, name: Name) => Promise<void>,
+): Promise<void> {
+  for (const name of NAMES) {
+    const row = page.locator(`[aria-label^="${name.id}. ${name.phonetic}, "]`);
+    await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await visitRow(row, name);
+  }
+}
+
+/** With a constant as the random number, a grid holds the names around `randomNumber * 99`. */
+export async function startPairs(page: Page, level: number, randomNumber: number): Promise<void> {
+  await openMode(page, 'Paires');
+  await page.evaluate((constant) => void (Math.random = () => constant), randomNumber);
+  await pressButton(page, new RegExp(`^${level} paires`));
+  await expect(page.getByTestId('pairs-grid')).toBeVisible();
+}

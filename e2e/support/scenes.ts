@@ -18,6 +18,7 @@ import {
   searchNames,
   selectOption,
   selectRange,
+  startPairs,
 } from './actions';
 
 type Step = (page: Page) => Promise<unknown>;
@@ -62,7 +63,8 @@ const flipFlashcard: Step = (page) => page.getByTestId('flashcard-face').click()
 const turnReminderOn: Step = (page) => page.getByRole('switch').click();
 
 function scrollTo(text: string | RegExp): Step {
-  return (page) => getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
+  return (page) =>
+    getVisibleText(page, text).evaluate((element) => element.parentElement?.scrollIntoView());
 }
 
 function reloadWithRecord(key: string, text: string): Step {
@@ -72,17 +74,14 @@ function reloadWithRecord(key: string, text: string): Step {
   };
 }
 
-/** With this constant as the random number, the grid holds the longest names, 84 and 85. */
-function startPairs(level: number): Step {
-  return async (page) => {
-    await openMode(page, 'Paires');
-    await page.evaluate(() => void (Math.random = () => 0.855));
-    await pressButton(page, new RegExp(`^${level} paires`));
-  };
-}
+/** The grid holds the longest names, 84 and 85. */
+const showPairs =
+  (level: number): Step =>
+  (page) =>
+    startPairs(page, level, 0.86);
 
 function flipPairs(cardCount: number): Step {
-  return async (page) => flipCards((await findPairs(page)).flat().slice(0, cardCount));
+  return async (page) => flipCards((await findPairs(page)).flat().reverse().slice(0, cardCount));
 }
 
 const failAudio: Step = (page) =>
@@ -182,10 +181,10 @@ export const SCENES: Record<string, Scene> = {
     waitForEnd,
   ],
   'pairs-setup': ['threeWeeks', showMode('Paires')],
-  'pairs-4': ['fresh', startPairs(4), flipPairs(5)],
-  'pairs-6': ['fresh', startPairs(6), flipPairs(9)],
-  'pairs-8': ['fresh', startPairs(8), flipPairs(13)],
-  'pairs-results': ['fresh', startPairs(4), flipPairs(8), waitForEnd],
+  'pairs-4': ['fresh', showPairs(4), flipPairs(5)],
+  'pairs-6': ['fresh', showPairs(6), flipPairs(9)],
+  'pairs-8': ['fresh', showPairs(8), flipPairs(13)],
+  'pairs-results': ['fresh', showPairs(4), flipPairs(8), waitForEnd],
   'progress-empty': ['fresh', PROGRESS],
   progress: ['threeWeeks', PROGRESS],
   'progress-records': ['threeWeeks', PROGRESS, scrollTo('Derniers quiz')],

@@ -41,7 +41,7 @@ export const ARABIC_PRESETS = {
   heading: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 28, lineHeightRatio: 1.9 },
   body: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 21, lineHeightRatio: 1.9 },
   caption: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 17, lineHeightRatio: 1.7 },
-  small: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 15, lineHeightRatio: 1.7 },
+  small: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 14, lineHeightRatio: 1.6 },
   verse: { fontFamily: 'AmiriQuran_400Regular', fontSize: 24, lineHeightRatio: 2.6 },
 } satisfies Record<string, ArabicPreset>;
 

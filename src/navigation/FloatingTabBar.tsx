@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { CONTENT_COLUMN, RADIUS } from '@/constants/layout';
-import { MINI_PLAYER_GAP, TAB_BAR_HEIGHT } from '@/constants/tabBarMetrics';
+import { MINI_PLAYER_GAP, MINI_PLAYER_HEIGHT, TAB_BAR_HEIGHT } from '@/constants/tabBarMetrics';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
@@ -34,7 +34,8 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View role="navigation" style={[styles.container, { bottom: bottomOffset }]}>
+    <View role="navigation" style={[styles.container, { paddingBottom: bottomOffset }]}>
+      <View style={[styles.backdrop, { backgroundColor: colors.background }]} />
       {hasMiniPlayer && <MiniPlayer />}
       <View
         role="tablist"
@@ -77,7 +78,9 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  container: { ...CONTENT_COLUMN, position: 'absolute', gap: MINI_PLAYER_GAP },
+  container: { ...CONTENT_COLUMN, position: 'absolute', bottom: 0, gap: MINI_PLAYER_GAP },
+  // Content slides behind the top pill and does not reappear between or below the bars.
+  backdrop: { position: 'absolute', top: MINI_PLAYER_HEIGHT / 2, right: 0, bottom: 0, left: 0 },
   bar: {
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
@@ -85,8 +88,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
+  // Longer labels get wider tabs, so that "Apprendre" fits its pill on a narrow phone.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: 48,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -27,7 +27,7 @@ function MasterySteps({ progress }: { progress: NameProgress }): ReactElement {
       {Array.from({ length: CORRECT_ANSWERS_TO_MASTER }, (_, index) => (
         <Star
           key={index}
-          size={16}
+          size={18}
           fill={index < stepCount ? stepColor : 'transparent'}
           stroke={stepColor}
         />

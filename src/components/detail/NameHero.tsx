@@ -30,8 +30,13 @@ export function NameHero({ name, onChange }: NameHeroProps): ReactElement {
   return (
     <HeroSurface shape="header">
       <View style={[styles.content, { paddingTop: insets.top + HEADER_HEIGHT }]}>
-        <ArabicName name={name} fontSize={isShort ? 52 : 68} maxWidth={contentWidth} />
-        <AppText role="heading" variant="screenTitle" color="onHero" align="center">
+        <ArabicName name={name} fontSize={isShort ? 46 : 68} maxWidth={contentWidth} />
+        <AppText
+          role="heading"
+          variant={isShort ? 'heading' : 'screenTitle'}
+          color="onHero"
+          align="center"
+        >
           {name.phonetic}
         </AppText>
         <NameTranslation name={name} color="onHero" align="center" />

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -40,27 +40,23 @@ export function NamePager({ nameId, onChange }: NamePagerProps): ReactElement {
     setPassingIds([nameId - 1, nameId + 1].filter(isNameId));
   }
 
-  function hidePassingPages(): void {
-    setPassingIds([]);
-  }
-
   function changeName(nextId: number): void {
     setPassingIds([nameId]);
     onChange(nextId);
   }
 
-  function finishSwipe(targetId: number): void {
-    hidePassingPages();
-    onChange(targetId);
-  }
+  const settleOn = useCallback(
+    (targetId: number) => {
+      position.set(
+        withTiming(targetId, { duration: TRANSITION_MS }, (isFinished) => {
+          if (isFinished) scheduleOnRN(setPassingIds, []);
+        }),
+      );
+    },
+    [position],
+  );
 
-  useEffect(() => {
-    position.set(
-      withTiming(nameId, { duration: TRANSITION_MS }, (isFinished) => {
-        if (isFinished) scheduleOnRN(setPassingIds, []);
-      }),
-    );
-  }, [nameId, position]);
+  useEffect(() => settleOn(nameId), [nameId, settleOn]);
 
   const panGesture = usePanGesture({
     activeOffsetX: SWIPE_ACTIVE_OFFSET_X,
@@ -75,11 +71,7 @@ export function NamePager({ nameId, onChange }: NamePagerProps): ReactElement {
     },
     onDeactivate: (event) => {
       const targetId = clamp(nameId - getSwipeDirection(event, width), 1, NAME_COUNT);
-      position.set(
-        withTiming(targetId, { duration: TRANSITION_MS }, (isFinished) => {
-          if (isFinished) scheduleOnRN(finishSwipe, targetId);
-        }),
-      );
+      scheduleOnRN(targetId === nameId ? settleOn : changeName, targetId);
     },
   });
 

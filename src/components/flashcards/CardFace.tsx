@@ -49,7 +49,13 @@ export function CardFace({
           <View style={styles.content}>{children}</View>
         )}
       </ScrollView>
-      <View style={[styles.footer, isShort && styles.shortFooter]}>
+      {/* The hint flips the card too; a screen reader already has the button above. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onFlip}
+        style={[styles.footer, isShort && styles.shortFooter]}
+      >
         <PlayNameButton name={name} appearance={isOnHero ? 'hero' : 'card'} isDisabled={isHidden} />
         <AppText
           variant="caption"
@@ -60,7 +66,7 @@ export function CardFace({
         >
           {hint}
         </AppText>
-      </View>
+      </Pressable>
     </View>
   );
 

@@ -35,7 +35,7 @@ function NameFront({ name }: { name: Name }): ReactElement {
         </AppText>
       </Star>
       <ArabicName name={name} fontSize={isShort ? 64 : 84} maxWidth={contentWidth - FACE_INSET} />
-      <AppText variant="screenTitle" color="onHero" align="center">
+      <AppText variant={isShort ? 'heading' : 'screenTitle'} color="onHero" align="center">
         {name.phonetic}
       </AppText>
     </View>

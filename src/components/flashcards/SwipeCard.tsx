@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -21,7 +21,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { TRANSITION_MS } from '@/constants/timing';
 import { useColors } from '@/hooks/useColors';
 
-const FULL_TINT_DISTANCE = 90;
+const FULL_TINT_DISTANCE = 60;
 const MAX_TILT_DEGREES = 12;
 
 function AnswerTint({
@@ -72,6 +72,7 @@ export function SwipeCard({
   const { width } = useWindowDimensions();
   const offsetX = useSharedValue(0);
   const entrance = useSharedValue(0);
+  const [isDragging, setIsDragging] = useState(false);
 
   useEffect(() => {
     entrance.set(withTiming(1, { duration: TRANSITION_MS }));
@@ -88,10 +89,14 @@ export function SwipeCard({
     failOffsetY: SWIPE_FAIL_OFFSET_Y,
     testID: 'flashcard',
     enabled: isAnswerable && pendingAnswer === null,
+    onActivate: () => {
+      scheduleOnRN(setIsDragging, true);
+    },
     onUpdate: ({ translationX }) => {
       offsetX.set(translationX);
     },
     onDeactivate: (event) => {
+      scheduleOnRN(setIsDragging, false);
       const direction = getSwipeDirection(event, width);
       if (direction === 0) {
         offsetX.set(withTiming(0, { duration: TRANSITION_MS }));
@@ -114,6 +119,8 @@ export function SwipeCard({
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <Animated.View style={[styles.card, animatedStyle]}>
         {children}
+        {/* Covers the faces, so that the end of a drag is not also a tap on one. */}
+        {isDragging && <View style={StyleSheet.absoluteFill} />}
         {isAnswerable && <AnswerTint isKnown offsetX={offsetX} />}
         {isAnswerable && <AnswerTint isKnown={false} offsetX={offsetX} />}
       </Animated.View>

@@ -18,6 +18,8 @@ import { useRecords, useToday } from '@/hooks/useAppStores';
 import { useContentLayout } from '@/hooks/useContentLayout';
 import { formatRelativeDate } from '@/locales/formatters';
 
+const ARTWORK_WIDTH_RATIO = 0.38;
+
 interface BannerTexts {
   title: string;
   message: string | null;
@@ -62,7 +64,7 @@ function getBannerTexts(plan: DailyPlan, today: string, t: TFunction): BannerTex
 export function DailyBanner(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { contentWidth, hasLargeText } = useContentLayout();
+  const { contentWidth, isNarrow, hasLargeText } = useContentLayout();
   const today = useToday();
   const progress = useRecords((records) => records.progress);
   const reviewSchedule = useRecords((records) => records.reviewSchedule);
@@ -81,8 +83,7 @@ export function DailyBanner(): ReactElement {
         name={getName(featuredNameId)}
         fontSize={38}
         minFontSize={24}
-        maxWidth={contentWidth * 0.38}
-        style={{ maxWidth: contentWidth * 0.38 }}
+        maxWidth={contentWidth * ARTWORK_WIDTH_RATIO}
       />
     );
 
@@ -93,7 +94,7 @@ export function DailyBanner(): ReactElement {
       </AppText>
       <View style={styles.body}>
         <View style={styles.texts}>
-          <AppText variant="heading" color="onHero">
+          <AppText variant={isNarrow ? 'cardTitle' : 'heading'} color="onHero">
             {title}
           </AppText>
           {message !== null && (

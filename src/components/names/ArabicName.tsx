@@ -5,35 +5,38 @@ import { ArabicText } from '@/components/ui/ArabicText';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import type { Name } from '@/content/types';
 
-/** The widest that the letters of a name get, on average, as a share of the font size. */
-const LETTER_WIDTH_RATIO = 0.44;
+/** The widest name of one, two and three words in the name font, padding included, in em. */
+const WIDTHS_BY_WORD_COUNT = [3.8, 4.9, 7.4] as const;
 
-interface ArabicNameProps extends StyledTextProps {
+interface ArabicNameProps extends Pick<StyledTextProps, 'color' | 'align'> {
   name: Name;
   fontSize: number;
-  /** A long name shrinks to fit this width on one line. */
+  /** The name shrinks to fit this width on one line. */
   maxWidth: number;
-  /** Below this size, a long name wraps instead of shrinking. */
+  /** Below this size, a name of several words wraps instead of shrinking. */
   minFontSize?: number;
 }
 
-/** The Arabic form of a name, which is never truncated. */
+/** The Arabic form of a name. It is never truncated, and never broken inside a word. */
 export function ArabicName({
   name,
   fontSize,
   maxWidth,
   minFontSize = 0,
-  ...textProps
+  color = 'heroAccent',
+  align = 'center',
 }: ArabicNameProps): ReactElement {
-  const fittingSize = Math.floor(maxWidth / (name.arabicPlain.length * LETTER_WIDTH_RATIO));
+  const [wordWidth] = WIDTHS_BY_WORD_COUNT;
+  const lineWidth = WIDTHS_BY_WORD_COUNT[name.arabic.split(' ').length - 1] ?? wordWidth;
+  const preferredSize = Math.min(fontSize, Math.max(minFontSize, maxWidth / lineWidth));
   return (
     <ArabicText
       variant="name"
-      color="heroAccent"
-      align="center"
-      fontSize={Math.max(minFontSize, Math.min(fontSize, fittingSize))}
+      color={color}
+      align={align}
+      fontSize={Math.floor(Math.min(preferredSize, maxWidth / wordWidth))}
       maxFontSizeMultiplier={MAX_FONT_SCALE.none}
-      {...textProps}
+      style={{ maxWidth }}
     >
       {name.arabic}
     </ArabicText>

@@ -6,7 +6,6 @@ import { AppText } from '@/components/ui/AppText';
 import { RadioMark } from '@/components/ui/RadioMark';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
 import { getName, getTranslation } from '@/content/names';
 import { getMasteryState } from '@/domain/mastery';
 import { useLanguage, useRecords } from '@/hooks/useAppStores';
@@ -37,7 +36,6 @@ export const NameRow = memo(function NameRow({
   const { contentWidth, isNarrow, hasLargeText } = useContentLayout();
   const name = getName(nameId);
   const isOption = isChecked !== undefined;
-  const arabicWidth = contentWidth * (hasLargeText ? 2 * ARABIC_WIDTH_RATIO : ARABIC_WIDTH_RATIO);
 
   return (
     <View style={styles.row}>
@@ -56,18 +54,16 @@ export const NameRow = memo(function NameRow({
         <MasteryBadge nameId={nameId} masteryState={masteryState} />
         <View style={hasLargeText ? styles.stackedTexts : styles.inlineTexts}>
           <View style={!hasLargeText && styles.latinTexts}>
-            <AppText variant="bodyBold">{name.phonetic}</AppText>
+            <AppText variant={isNarrow ? 'captionBold' : 'bodyBold'}>{name.phonetic}</AppText>
             <NameTranslation name={name} variant="caption" color="textSecondary" align="left" />
           </View>
           <ArabicName
             name={name}
             color="primary"
             align="right"
-            fontSize={isNarrow ? 23 : 27}
+            fontSize={hasLargeText ? 38 : 27}
             minFontSize={20}
-            maxWidth={arabicWidth}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.title}
-            style={{ maxWidth: arabicWidth }}
+            maxWidth={contentWidth * ARABIC_WIDTH_RATIO * (hasLargeText ? 2 : 1)}
           />
         </View>
         {isOption && <RadioMark isChecked={isChecked} />}

@@ -7,7 +7,7 @@ import type { Name } from '@/content/types';
 import { useContentLayout } from '@/hooks/useContentLayout';
 
 /** The height of everything else on the Player, at the default text size. */
-const RESERVED_HEIGHT = 400;
+const RESERVED_HEIGHT = 370;
 const MIN_SIZE = 160;
 const MAX_SIZE = 420;
 
@@ -19,16 +19,15 @@ export function PlayerArtwork({ name }: { name: Name }): ReactElement {
     MIN_SIZE,
     Math.min(MAX_SIZE, contentWidth * 0.92, height - RESERVED_HEIGHT),
   );
-  const textWidth = size * 0.7;
+
   return (
     <Star size={size} fill="heroDeep" stroke="heroAccent">
       <Star size={size * 0.93} stroke="heroBorder">
         <ArabicName
           name={name}
-          fontSize={Math.floor(size * 0.23)}
-          minFontSize={Math.floor(size * 0.15)}
-          maxWidth={textWidth}
-          style={{ maxWidth: textWidth }}
+          fontSize={size * 0.21}
+          minFontSize={size * 0.14}
+          maxWidth={size * 0.76}
         />
       </Star>
     </Star>

@@ -41,17 +41,20 @@ export function QuizPrompt({ name, direction, isAnswered }: QuizPromptProps): Re
           </View>
         </>
       ) : (
-        <View style={[styles.line, { minHeight: isShort ? 64 : 132 }]}>
+        <View style={[styles.meaning, { minHeight: isShort ? 64 : 132 }]}>
           <NameTranslation
             role="heading"
             name={name}
             variant="heading"
             color="onHero"
             align="center"
-            style={styles.text}
           />
-          {/* Before the answer, the sound would give it away. */}
-          {isAnswered && <PlayNameButton name={name} appearance="hero" />}
+        </View>
+      )}
+      {/* Before the answer, the sound would give it away. */}
+      {direction === 'meaningToAr' && isAnswered && (
+        <View style={styles.corner}>
+          <PlayNameButton name={name} appearance="hero" />
         </View>
       )}
     </HeroSurface>
@@ -63,4 +66,6 @@ const styles = StyleSheet.create({
   shortHero: { paddingTop: SPACING.md, paddingBottom: SPACING.xs, marginBottom: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flexShrink: 1 },
+  meaning: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  corner: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

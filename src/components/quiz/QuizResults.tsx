@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScoreHero } from '@/components/learn/ScoreHero';
 import { SummaryScreen } from '@/components/learn/SummaryScreen';
 import { NameSection } from '@/components/names/NameSection';
+import { StreakCard } from '@/components/progress/StreakCard';
 import { toLocalDate } from '@/domain/dates';
 import { createFreeDeck } from '@/domain/flashcards';
 import type { QuizResult } from '@/domain/records';
@@ -13,10 +14,11 @@ import { formatRelativeDate } from '@/locales/formatters';
 
 interface QuizResultsProps {
   result: QuizResult;
+  /** Given only at the end of the quiz, not for a past one. */
   newlyMasteredIds?: readonly number[];
 }
 
-export function QuizResults({ result, newlyMasteredIds = [] }: QuizResultsProps): ReactElement {
+export function QuizResults({ result, newlyMasteredIds }: QuizResultsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -42,7 +44,12 @@ export function QuizResults({ result, newlyMasteredIds = [] }: QuizResultsProps)
         title={hasMissedNames ? t('quiz.correctCount', { count: correct }) : t('quiz.perfect')}
         message={`${t(`quiz.direction.${direction}`)} · ${formatRelativeDate(toLocalDate(date), today)}`}
       />
-      <NameSection title={t('summary.newlyMastered')} nameIds={newlyMasteredIds} />
+      {newlyMasteredIds && (
+        <>
+          <StreakCard hasStrip={false} />
+          <NameSection title={t('summary.newlyMastered')} nameIds={newlyMasteredIds} />
+        </>
+      )}
       <NameSection title={t('summary.missed')} nameIds={missedIds} />
     </SummaryScreen>
   );

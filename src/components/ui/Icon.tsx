@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/colors';
@@ -25,15 +26,17 @@ export function Icon({ name, color, size = 20 }: IconProps): ReactElement {
     return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
   }
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
-      <Path
-        d={BALANCE_PATH}
-        fill="none"
-        stroke={colors[color]}
-        strokeWidth={1.5}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={BALANCE_PATH}
+          fill="none"
+          stroke={colors[color]}
+          strokeWidth={1.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
   );
 }

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: 10,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },

@@ -10,6 +10,8 @@ import { createStarPath } from './starGeometry';
 const VIEW_BOX_SIZE = 100;
 const STAR_PATH = createStarPath({ centerX: 50, centerY: 50, radius: 48 });
 const STROKE_WIDTH = 1.3;
+/** In view box units. A thicker line would blunt the points of a small star. */
+const MAX_STROKE_UNITS = 5;
 
 interface StarProps {
   size: number;
@@ -34,7 +36,7 @@ export function Star({
             d={STAR_PATH}
             fill={colors[fill]}
             stroke={colors[stroke]}
-            strokeWidth={(STROKE_WIDTH * VIEW_BOX_SIZE) / size}
+            strokeWidth={Math.min(MAX_STROKE_UNITS, (STROKE_WIDTH * VIEW_BOX_SIZE) / size)}
             strokeLinejoin="round"
           />
         </Svg>

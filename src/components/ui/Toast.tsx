@@ -45,14 +45,13 @@ export function Toast(): ReactElement | null {
         style={[
           styles.toast,
           {
-            backgroundColor: colors.surface,
-            borderColor: colors.border,
+            backgroundColor: colors.text,
             boxShadow: `0 6px 20px ${colors.shadow}`,
           },
         ]}
       >
         <IconTile size="small" {...APPEARANCES[toast.kind]} />
-        <AppText variant="label" style={styles.message}>
+        <AppText variant="label" color="background" style={styles.message}>
           {t(`toast.${toast.kind}`)}
         </AppText>
       </Animated.View>
@@ -67,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.md,
-    borderWidth: 1,
+
     borderRadius: RADIUS.card,
   },
   message: { flex: 1 },
