@@ -8,6 +8,7 @@ import { createExpoAudioPlayer } from '@/services/expoAudioPlayer';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserReminderScheduler } from './browserReminderScheduler';
 import { DevPanel } from './DevPanel';
+import { ignoreKnownWarning } from './ignoreKnownWarning';
 import { createSampleEntries, isSampleName } from './sampleRecords';
 
 /** `?sample=threeWeeks` replaces the stored records once; a reload then keeps what was learnt. */
@@ -24,6 +25,7 @@ function loadRequestedSample(): void {
   window.history.replaceState(null, '', url);
 }
 
+ignoreKnownWarning();
 loadRequestedSample();
 
 const reminderScheduler = createBrowserReminderScheduler();

@@ -32,7 +32,7 @@ export function isSampleName(value: string | null): value is SampleName {
 }
 
 /** Plays a learner's days, up to yesterday, through the app's own actions. */
-export function createSampleRecords(sampleName: SampleName, today: Date): Records {
+function createSampleRecords(sampleName: SampleName, today: Date): Records {
   const { dayCount, skippedDays, errorInterval }: LearnerProfile = PROFILES[sampleName];
   const recordStore = createRecordStore(INITIAL_RECORDS);
   let now = today;

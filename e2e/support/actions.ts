@@ -72,7 +72,7 @@ export async function answerFlashcards(page: Page, answers: readonly boolean[]):
 }
 
 /** The name with this phonetic form or translation. */
-export function findName(text: string): Name {
+function findName(text: string): Name {
   const matchingName = NAMES.find(
     (name) =>
       name.phonetic === text ||

@@ -9,6 +9,7 @@ import { PairsBestsCard } from '@/components/progress/PairsBestsCard';
 import { RecentQuizzesCard } from '@/components/progress/RecentQuizzesCard';
 import { StreakCard } from '@/components/progress/StreakCard';
 import { ThemeMasteryCard } from '@/components/progress/ThemeMasteryCard';
+import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { hasLearningHistory } from '@/domain/progressSummary';
@@ -24,12 +25,12 @@ export function ProgressScreen(): ReactElement {
       <CompletionCard />
       <StreakCard hasStrip={hasHistory} />
       {hasHistory ? (
-        <>
+        <Deferred>
           <MasteryMosaic />
           <RecentQuizzesCard />
           <PairsBestsCard />
           <ThemeMasteryCard />
-        </>
+        </Deferred>
       ) : (
         <EmptyState
           icon="school"

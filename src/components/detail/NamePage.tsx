@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ComponentRef, type ReactElement, useLayoutEffect, useRef } from 'react';
+import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { THEME_ICONS } from '@/components/names/themeIcons';
 import { Card } from '@/components/ui/Card';
 import { ChipButton } from '@/components/ui/Chip';
+import { Deferred } from '@/components/ui/Deferred';
 import { LocalizedText } from '@/components/ui/LocalizedText';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { getMeaning, getName } from '@/content/names';
@@ -28,7 +29,7 @@ export function NamePage({ nameId, onChange }: NamePageProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const name = getName(nameId);
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [nameId]);
 
@@ -49,8 +50,10 @@ export function NamePage({ nameId, onChange }: NamePageProps): ReactElement {
         <Card title={t('detail.meaning')}>
           <LocalizedText language={language}>{getMeaning(name, language)}</LocalizedText>
         </Card>
-        <InvocationCard name={name} language={language} />
-        <VerseCard name={name} language={language} />
+        <Deferred>
+          <InvocationCard name={name} language={language} />
+          <VerseCard name={name} language={language} />
+        </Deferred>
       </View>
     </ScrollView>
   );

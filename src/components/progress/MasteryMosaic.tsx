@@ -8,7 +8,6 @@ import { MASTERY_COLORS } from '@/components/names/MasteryBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { createStarPath } from '@/components/ui/starGeometry';
-import { SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE, TEXT_PRESETS } from '@/constants/typography';
 import { NAME_IDS } from '@/content/names';
 import { getMasteryState } from '@/domain/mastery';
@@ -106,7 +105,12 @@ export function MasteryMosaic(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  mosaic: { aspectRatio: COLUMN_COUNT / ROW_COUNT, marginHorizontal: -SPACING.xs },
+  mosaic: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    aspectRatio: COLUMN_COUNT / ROW_COUNT,
+  },
   number: {
     position: 'absolute',
     width: `${100 / COLUMN_COUNT}%`,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { MAX_FONT_SCALE, TEXT_PRESETS, type TextVariant } from '@/constants/typography';
@@ -33,14 +33,15 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
-  const preset = TEXT_PRESETS[variant];
-  const isTitle = preset.fontSize >= TITLE_FONT_SIZE;
+  const isTitle = TEXT_PRESETS[variant].fontSize >= TITLE_FONT_SIZE;
   return (
     <Text
       maxFontSizeMultiplier={isTitle ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.text}
       {...(language && getLanguageProps(language))}
       {...textProps}
-      style={[preset, { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create(TEXT_PRESETS);
