@@ -20,16 +20,17 @@ export function useAppLifecycle(): void {
     }
 
     function handleForeground(): void {
+      clockStore.setState({ isForeground: true });
       refreshDate();
       void reminderStore.getState().synchronize();
     }
 
     handleForeground();
     const subscription = AppState.addEventListener('change', (appState) => {
-      const isForeground = appState === 'active';
-      clockStore.setState({ isForeground });
-      if (isForeground) {
+      if (appState === 'active') {
         handleForeground();
+      } else {
+        clockStore.setState({ isForeground: false });
       }
     });
 
