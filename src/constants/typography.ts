@@ -38,7 +38,7 @@ interface ArabicPreset {
 export const ARABIC_PRESETS = {
   name: { fontFamily: 'ScheherazadeNew_600SemiBold', fontSize: 27, lineHeightRatio: 1.9 },
   invocation: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 25, lineHeightRatio: 1.9 },
-  heading: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 28, lineHeightRatio: 1.9 },
+  heading: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 25, lineHeightRatio: 1.9 },
   body: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 21, lineHeightRatio: 1.9 },
   caption: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 17, lineHeightRatio: 1.7 },
   small: { fontFamily: 'ScheherazadeNew_400Regular', fontSize: 14, lineHeightRatio: 1.6 },

@@ -30,7 +30,10 @@ export function NameHero({ name, onChange }: NameHeroProps): ReactElement {
   return (
     <HeroSurface shape="header">
       <View style={[styles.content, { paddingTop: insets.top + HEADER_HEIGHT }]}>
-        <ArabicName name={name} fontSize={isShort ? 46 : 68} maxWidth={contentWidth} />
+        {/* A constant height keeps the buttons below under the finger, from name to name. */}
+        <View style={[styles.name, { height: isShort ? 94 : 140 }]}>
+          <ArabicName name={name} fontSize={isShort ? 46 : 68} maxWidth={contentWidth} />
+        </View>
         <AppText
           role="heading"
           variant={isShort ? 'heading' : 'screenTitle'}
@@ -77,6 +80,7 @@ export function NameHero({ name, onChange }: NameHeroProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN, alignItems: 'center', paddingBottom: SPACING.lg },
+  name: { justifyContent: 'center', paddingBottom: SPACING.xs },
   otherTranslations: {
     flexDirection: 'row',
     flexWrap: 'wrap',

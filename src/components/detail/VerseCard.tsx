@@ -10,6 +10,11 @@ import type { Language, Name } from '@/content/types';
 import { splitVerse } from '@/content/verseHighlight';
 import { useColors } from '@/hooks/useColors';
 
+/** A pause mark follows a space; a line break there would carry it away from its word. */
+function attachPauseMarks(text: string): string {
+  return text.replace(/ (?=[\u06d6-\u06dc])/g, '\u00a0');
+}
+
 export function VerseCard({ name, language }: { name: Name; language: Language }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -17,11 +22,11 @@ export function VerseCard({ name, language }: { name: Name; language: Language }
   return (
     <Card title={t('detail.verse')}>
       <ArabicText variant="verse">
-        {before}
+        {attachPauseMarks(before)}
         <Text style={{ color: colors.accentText, backgroundColor: colors.accentSoft }}>
           {highlight}
         </Text>
-        {after}
+        {attachPauseMarks(after)}
       </ArabicText>
       {language !== 'ar' && (
         <AppText language={language}>{language === 'fr' ? name.verseFr : name.verseEn}</AppText>
@@ -33,6 +38,11 @@ export function VerseCard({ name, language }: { name: Name; language: Language }
         <AppText variant="caption" color="textSecondary">
           {t(`detail.verseRelation.${name.verseRelation}`)}
         </AppText>
+        {language !== 'ar' && (
+          <AppText variant="caption" color="textSecondary">
+            {t(`detail.verseTranslator.${language}`)}
+          </AppText>
+        )}
       </View>
     </Card>
   );
