@@ -136,5 +136,5 @@ export async function startPairs(page: Page, level: number, randomNumber: number
   await openMode(page, 'Paires');
   await page.evaluate((constant) => void (Math.random = () => constant), randomNumber);
   await pressButton(page, new RegExp(`^${level} paires`));
-  await expect(page.getByTestId('pairs-grid')).toBeVisible();
+  await expect(page.getByTestId('pairs-card').last().locator('[dir]').last()).toBeAttached();
 }

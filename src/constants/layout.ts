@@ -7,6 +7,9 @@ export const MIN_TOUCH_SIZE = 48;
 
 export const HEADER_HEIGHT = 60;
 
+/** The rows of names that fill a phone's screen. */
+export const SCREENFUL_ROW_COUNT = 8;
+
 /** On a tablet, content stays in a centred column of this width. */
 export const MAX_CONTENT_WIDTH = 640;
 

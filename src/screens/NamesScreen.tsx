@@ -19,8 +19,10 @@ export function NamesScreen(): ReactElement {
   const { t } = useTranslation();
   const openName = useOpenName();
   const { contentPadding } = useTabBarLayout();
-  const { query, changeQuery, nameIds, listRef } = useNameSearch();
   const [view, setView] = useState<(typeof VIEWS)[number]>('all');
+  const { query, changeQuery, items, listRef } = useNameSearch(
+    view === 'all' ? createNameItems : createThemeItems,
+  );
   useScrollToTop(listRef);
 
   return (
@@ -30,7 +32,7 @@ export function NamesScreen(): ReactElement {
       </NamesHero>
       <NameList
         ref={listRef}
-        items={view === 'all' ? createNameItems(nameIds) : createThemeItems(nameIds)}
+        items={items}
         onPressName={openName}
         header={
           <SegmentedControl

@@ -1,25 +1,17 @@
-import { type ReactElement, type Ref, useDeferredValue } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GroupedRow } from '@/components/ui/RowGroup';
-import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
+import { CONTENT_COLUMN, SCREENFUL_ROW_COUNT, SPACING } from '@/constants/layout';
 import type { NameListItem } from '@/domain/nameList';
 
 import { NameRow } from './NameRow';
 import { ThemeSectionHeader } from './ThemeSectionHeader';
 
-const SCREENFUL_ITEM_COUNT = 8;
-const ITEMS_PER_BATCH = 4;
+const ROWS_PER_BATCH = 4;
 /** Two screens of rows on each side: more would slow every keystroke, which removes them. */
 const WINDOW_SCREEN_COUNT = 5;
-
-/** When `items` change, mounts the new ones that are in view first, and the others after a paint. */
-function useIncrementalItems(items: readonly NameListItem[]): readonly NameListItem[] {
-  const paintedItems = useDeferredValue(items);
-  const paintedKeys = new Set(paintedItems.map((item) => item.key));
-  return items.filter((item, index) => index < SCREENFUL_ITEM_COUNT || paintedKeys.has(item.key));
-}
 
 interface NameListProps {
   items: readonly NameListItem[];
@@ -44,7 +36,6 @@ export function NameList({
   ref,
 }: NameListProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const renderedItems = useIncrementalItems(items);
 
   function renderItem({ item, index }: ListRenderItemInfo<NameListItem>): ReactElement {
     if (item.kind === 'theme') {
@@ -71,9 +62,9 @@ export function NameList({
     <FlatList
       ref={ref}
       testID="name-list"
-      data={renderedItems}
-      initialNumToRender={SCREENFUL_ITEM_COUNT}
-      maxToRenderPerBatch={ITEMS_PER_BATCH}
+      data={items}
+      initialNumToRender={SCREENFUL_ROW_COUNT}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={WINDOW_SCREEN_COUNT}
       renderItem={renderItem}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}

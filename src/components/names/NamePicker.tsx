@@ -29,7 +29,7 @@ export function NamePicker({
   header,
 }: NamePickerProps): ReactElement {
   const navigation = useNavigation();
-  const { query, changeQuery, nameIds, listRef } = useNameSearch();
+  const { query, changeQuery, items, listRef } = useNameSearch(createNameItems);
   const pickName = useCallback(
     (nameId: number) => {
       onPick(nameId);
@@ -46,7 +46,7 @@ export function NamePicker({
       </View>
       <NameList
         ref={listRef}
-        items={createNameItems(nameIds)}
+        items={items}
         onPressName={pickName}
         checkedNameId={checkedNameId}
         header={query === '' ? header : undefined}

@@ -9,6 +9,8 @@ import Animated, {
 
 import { FLIP_MS } from '@/constants/timing';
 
+import { Deferred } from './Deferred';
+
 const HALF_TURN_DEGREES = 180;
 
 interface FaceProps {
@@ -60,7 +62,7 @@ export function FlipView({ isFlipped, front, back }: FlipViewProps): ReactElemen
         {front}
       </Face>
       <Face angle={angle} facingAngle={HALF_TURN_DEGREES} isVisible={isFlipped}>
-        {back}
+        <Deferred>{back}</Deferred>
       </Face>
     </View>
   );
