@@ -1,102 +1,39 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { SampleName } from '../../dev/sampleRecords';
 import {
-  answerFlashcards,
   answerQuestion,
   dragHorizontally,
-  findPairs,
-  flipCards,
-  getButton,
-  getVisibleText,
   openApp,
-  openMode,
-  openName,
   openTab,
   playQuiz,
-  pressButton,
-  searchNames,
   selectOption,
-  selectRange,
-  startPairs,
 } from './actions';
-
-type Step = (page: Page) => Promise<unknown>;
+import {
+  answerCards,
+  failAudio,
+  failReads,
+  failRendering,
+  failStorage,
+  flipFlashcard,
+  flipPairs,
+  press,
+  reloadWithRecord,
+  scrollTo,
+  search,
+  select,
+  setRange,
+  showMode,
+  showName,
+  showPairs,
+  showTab,
+  turnReminderOn,
+  waitForEnd,
+  type Step,
+} from './sceneSteps';
 
 /** A screen or state: the records to start from, and the steps that lead to it. */
 export type Scene = readonly [sampleName: SampleName, ...steps: Step[]];
-
-const press =
-  (name: string | RegExp): Step =>
-  (page) =>
-    pressButton(page, name);
-const select =
-  (name: string | RegExp): Step =>
-  (page) =>
-    selectOption(page, name);
-const showTab =
-  (name: string): Step =>
-  (page) =>
-    openTab(page, name);
-const showMode =
-  (title: string): Step =>
-  (page) =>
-    openMode(page, title);
-const showName =
-  (nameId: number): Step =>
-  (page) =>
-    openName(page, nameId);
-const search =
-  (query: string): Step =>
-  (page) =>
-    searchNames(page, query);
-const setRange =
-  (first: number, last: number): Step =>
-  (page) =>
-    selectRange(page, first, last);
-const answerCards =
-  (...answers: boolean[]): Step =>
-  (page) =>
-    answerFlashcards(page, answers);
-const waitForEnd: Step = (page) => expect(getButton(page, 'Terminer')).toBeEnabled();
-const flipFlashcard: Step = (page) => page.getByTestId('flashcard-face').click();
-const turnReminderOn: Step = (page) => page.getByRole('switch').click();
-
-function scrollTo(text: string | RegExp): Step {
-  return (page) =>
-    getVisibleText(page, text).evaluate((element) => element.parentElement?.scrollIntoView());
-}
-
-function reloadWithRecord(key: string, text: string): Step {
-  return async (page) => {
-    await page.evaluate((entry) => localStorage.setItem(entry.key, entry.text), { key, text });
-    await openApp(page);
-  };
-}
-
-/** The grid holds the longest names, 84 and 85. */
-const showPairs =
-  (level: number): Step =>
-  (page) =>
-    startPairs(page, level, 0.86);
-
-function flipPairs(cardCount: number): Step {
-  return async (page) => flipCards((await findPairs(page)).flat().reverse().slice(0, cardCount));
-}
-
-const failAudio: Step = (page) =>
-  page.evaluate(() => {
-    HTMLMediaElement.prototype.play = () => {
-      throw new Error('The device refuses playback.');
-    };
-  });
-
-const failStorage: Step = (page) =>
-  page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('The storage is full.');
-    };
-  });
 
 const START = press('Commencer');
 const FLASHCARDS = showMode('Flashcards');
@@ -228,6 +165,8 @@ export const SCENES: Record<string, Scene> = {
   'audio-unavailable': ['fresh', failAudio, press(/^Écouter/)],
   'save-failed': ['fresh', failStorage, press(/^Écouter/)],
   'storage-corrupt': ['threeWeeks', reloadWithRecord('ihsa.streak', '{"version":1,"da')],
+  'storage-unreadable': ['fresh', failReads],
+  'error-screen': ['threeWeeks', failRendering, PROGRESS],
   'storage-newer': ['threeWeeks', reloadWithRecord('ihsa.streak', '{"version":2}')],
 };
 
