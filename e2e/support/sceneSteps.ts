@@ -104,6 +104,7 @@ export const failReads: Step = async (page) => {
 export const failRendering: Step = (page) =>
   page.evaluate(() => {
     console.error = () => undefined;
+    // eslint-disable-next-line no-extend-native
     Array.prototype.findLast = () => {
       throw new Error('The screen cannot render.');
     };

@@ -6,14 +6,18 @@ import { HeroSurface } from '@/components/ui/HeroSurface';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Star } from '@/components/ui/Star';
 import { SPACING } from '@/constants/layout';
+import { useContentLayout } from '@/hooks/useContentLayout';
 
 /** Explains a learning mode at the top of its setup screen. */
 export function SetupIntro({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const { hasLargeText } = useContentLayout();
   return (
     <HeroSurface style={styles.hero}>
-      <Star size={56} fill="heroDeep" stroke="heroAccent">
-        <Icon name={icon} color="heroAccent" size={24} />
-      </Star>
+      {!hasLargeText && (
+        <Star size={56} fill="heroDeep" stroke="heroAccent">
+          <Icon name={icon} color="heroAccent" size={24} />
+        </Star>
+      )}
       <AppText variant="label" color="onHero" style={styles.text}>
         {text}
       </AppText>

@@ -36,9 +36,7 @@ export function ThemeMasteryRow({
       <IconTile icon={THEME_ICONS[theme.id]} size={hasDescription ? 'medium' : 'small'} />
       <View style={styles.content}>
         <View style={styles.titleLine}>
-          <AppText variant={hasDescription ? 'cardTitle' : 'label'} style={styles.title}>
-            {theme.titleFr}
-          </AppText>
+          <AppText variant={hasDescription ? 'cardTitle' : 'label'}>{theme.titleFr}</AppText>
           <AppText variant="caption" color="textSecondary">
             {count}/{total}
           </AppText>
@@ -58,7 +56,11 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   describedRow: { alignItems: 'flex-start', padding: SPACING.lg },
   content: { flex: 1, gap: SPACING.xs },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   description: { marginBottom: SPACING.xs },
 });

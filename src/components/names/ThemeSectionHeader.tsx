@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { getTheme } from '@/content/themes';
 import type { ThemeId } from '@/content/types';
 
@@ -35,10 +36,18 @@ export function ThemeSectionHeader({
       style={[styles.header, !isFirst && styles.laterHeader]}
     >
       <IconTile icon={THEME_ICONS[themeId]} size="small" />
-      <AppText variant="cardTitle" style={styles.title}>
+      <AppText
+        variant="cardTitle"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+        style={styles.title}
+      >
         {titleFr}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        color="textSecondary"
+      >
         {countText}
       </AppText>
       <Icon name="chevron-forward" color="textSecondary" size={18} />

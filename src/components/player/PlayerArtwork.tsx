@@ -6,18 +6,17 @@ import { Star } from '@/components/ui/Star';
 import type { Name } from '@/content/types';
 import { useContentLayout } from '@/hooks/useContentLayout';
 
-/** The height of everything else on the Player, at the default text size. */
-const RESERVED_HEIGHT = 370;
-const MIN_SIZE = 160;
-const MAX_SIZE = 420;
+/** The share of the screen's height that the titles and the controls leave free. */
+const HEIGHT_RATIOS = { regular: 0.39, compact: 0.33, largeText: 0.24 };
 
 /** The current name, inside a star as large as the screen allows. */
 export function PlayerArtwork({ name }: { name: Name }): ReactElement {
   const { height } = useWindowDimensions();
-  const { contentWidth } = useContentLayout();
-  const size = Math.max(
-    MIN_SIZE,
-    Math.min(MAX_SIZE, contentWidth * 0.92, height - RESERVED_HEIGHT),
+  const { contentWidth, isShort, hasLargeText } = useContentLayout();
+  const regularRatio = isShort ? HEIGHT_RATIOS.compact : HEIGHT_RATIOS.regular;
+  const size = Math.min(
+    contentWidth,
+    height * (hasLargeText ? HEIGHT_RATIOS.largeText : regularRatio),
   );
 
   return (

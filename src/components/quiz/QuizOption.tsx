@@ -40,7 +40,7 @@ export function QuizOption({ name, direction, status, onPress }: QuizOptionProps
   const { t } = useTranslation();
   const colors = useColors();
   const language = useLanguage();
-  const { contentWidth, isShort } = useContentLayout();
+  const { contentWidth, isShort, hasLargeText } = useContentLayout();
   const { background, border, text, icon } = APPEARANCES[status];
   const showsMeaning = direction === 'arToMeaning';
   const optionText = showsMeaning ? getTranslation(name, language) : name.phonetic;
@@ -62,17 +62,17 @@ export function QuizOption({ name, direction, status, onPress }: QuizOptionProps
       {showsMeaning ? (
         <NameTranslation name={name} variant="bodyMedium" color={text} style={styles.text} />
       ) : (
-        <>
-          <AppText variant="bodyMedium" color={text} style={styles.text}>
+        <View style={[styles.text, hasLargeText ? styles.stackedName : styles.inlineName]}>
+          <AppText variant="bodyMedium" color={text} style={!hasLargeText && styles.text}>
             {name.phonetic}
           </AppText>
           <ArabicName
             name={name}
             color={status === 'open' ? 'primary' : text}
             fontSize={isShort ? 23 : 27}
-            maxWidth={contentWidth * 0.45}
+            maxWidth={contentWidth * (hasLargeText ? 0.75 : 0.45)}
           />
-        </>
+        </View>
       )}
       <View style={styles.mark}>{icon && <Icon name={icon} color={text} size={24} />}</View>
     </Touchable>
@@ -93,5 +93,7 @@ const styles = StyleSheet.create({
   },
   shortOption: { minHeight: MIN_TOUCH_SIZE },
   text: { flex: 1 },
+  inlineName: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedName: { alignItems: 'flex-start' },
   mark: { width: 24 },
 });

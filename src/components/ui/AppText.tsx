@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE, TEXT_PRESETS, type TextVariant } from '@/constants/typo
 import type { Language } from '@/content/types';
 import { useColors } from '@/hooks/useColors';
 
-const TITLE_FONT_SIZE = 18;
+const TITLE_FONT_SIZE = 22;
 
 export interface StyledTextProps extends TextProps {
   color?: ColorName;
