@@ -75,6 +75,6 @@ module.exports = defineConfig([
   {
     files: ['test/**'],
     languageOptions: { globals: globals.jest },
-    rules: { 'import/no-unresolved': ['error', { ignore: ['^@test/'] }] },
+    settings: { 'import/resolver': { typescript: { project: './test/tsconfig.json' } } },
   },
 ]);

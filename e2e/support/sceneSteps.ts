@@ -19,11 +19,11 @@ import {
 
 export type Step = (page: Page) => Promise<unknown>;
 
-export const press =
+export const pressControl =
   (name: string | RegExp): Step =>
   (page) =>
     pressButton(page, name);
-export const select =
+export const selectRadio =
   (name: string | RegExp): Step =>
   (page) =>
     selectOption(page, name);
@@ -39,7 +39,7 @@ export const showName =
   (nameId: number): Step =>
   (page) =>
     openName(page, nameId);
-export const search =
+export const typeQuery =
   (query: string): Step =>
   (page) =>
     searchNames(page, query);

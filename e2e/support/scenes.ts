@@ -17,11 +17,11 @@ import {
   failStorage,
   flipFlashcard,
   flipPairs,
-  press,
+  pressControl,
   reloadWithRecord,
   scrollTo,
-  search,
-  select,
+  typeQuery,
+  selectRadio,
   setRange,
   showMode,
   showName,
@@ -35,28 +35,32 @@ import {
 /** A screen or state: the records to start from, and the steps that lead to it. */
 export type Scene = readonly [sampleName: SampleName, ...steps: Step[]];
 
-const START = press('Commencer');
+const START = pressControl('Commencer');
 const FLASHCARDS = showMode('Flashcards');
 const QUIZ = showMode('Quiz');
 const LEARN = showTab('Apprendre');
 const PROGRESS = showTab('Progrès');
 const SETTINGS = showTab('Réglages');
-const PLAYER = press('Écoute continue');
-const REVERSE_QUIZ = select('Du sens au nom');
-const INTRODUCTIONS = [press('Continuer'), press('Continuer'), press('Continuer')];
+const PLAYER = pressControl('Écoute continue');
+const REVERSE_QUIZ = selectRadio('Du sens au nom');
+const INTRODUCTIONS = [
+  pressControl('Continuer'),
+  pressControl('Continuer'),
+  pressControl('Continuer'),
+];
 
 /** Every screen and state, for the screenshots and for the accessibility audit. */
 export const SCENES: Record<string, Scene> = {
   'names-fresh': ['fresh'],
   names: ['threeWeeks'],
-  'names-themes': ['threeWeeks', select('Thèmes')],
-  'names-search': ['threeWeeks', search('8')],
-  'names-no-result': ['threeWeeks', search('zzz')],
+  'names-themes': ['threeWeeks', selectRadio('Thèmes')],
+  'names-search': ['threeWeeks', typeQuery('8')],
+  'names-no-result': ['threeWeeks', typeQuery('zzz')],
   detail: ['threeWeeks', showName(5)],
   'detail-verse': ['threeWeeks', showName(47), scrollTo('Verset')],
   'detail-longest': ['fresh', showName(85)],
   'theme-list': ['threeWeeks', showMode('Thèmes')],
-  'theme-detail': ['threeWeeks', showMode('Thèmes'), press(/^Justice, /)],
+  'theme-detail': ['threeWeeks', showMode('Thèmes'), pressControl(/^Justice, /)],
   'learn-first-day': ['fresh', LEARN],
   learn: ['threeWeeks', LEARN],
   'learn-done': [
@@ -65,21 +69,21 @@ export const SCENES: Record<string, Scene> = {
     START,
     ...INTRODUCTIONS,
     answerCards(true, true, true),
-    press('Terminer'),
+    pressControl('Terminer'),
   ],
   'learn-nothing-due': ['allMastered', LEARN],
   'daily-introduction': ['fresh', LEARN, START],
   'flashcard-setup': ['threeWeeks', FLASHCARDS],
-  'flashcard-setup-theme': ['threeWeeks', FLASHCARDS, select('Un thème')],
+  'flashcard-setup-theme': ['threeWeeks', FLASHCARDS, selectRadio('Un thème')],
   'flashcard-setup-invalid-range': ['threeWeeks', FLASHCARDS, setRange(40, 12)],
-  'flashcard-setup-empty': ['allMastered', FLASHCARDS, select('Pas encore maîtrisés')],
+  'flashcard-setup-empty': ['allMastered', FLASHCARDS, selectRadio('Pas encore maîtrisés')],
   'flashcard-front': ['threeWeeks', FLASHCARDS, START, answerCards(true, false, true)],
   'flashcard-back': ['threeWeeks', FLASHCARDS, START, flipFlashcard],
   'flashcard-front-longest': ['fresh', FLASHCARDS, setRange(85, 85), START],
   'flashcard-back-longest': ['fresh', FLASHCARDS, setRange(85, 85), START, flipFlashcard],
   'flashcard-drag-right': ['fresh', FLASHCARDS, START, (page) => dragHorizontally(page, 90)],
   'flashcard-drag-left': ['fresh', FLASHCARDS, START, (page) => dragHorizontally(page, -90)],
-  'flashcard-leave': ['fresh', FLASHCARDS, START, press('Fermer')],
+  'flashcard-leave': ['fresh', FLASHCARDS, START, pressControl('Fermer')],
   'flashcard-summary': [
     'threeWeeks',
     FLASHCARDS,
@@ -125,24 +129,24 @@ export const SCENES: Record<string, Scene> = {
   'progress-empty': ['fresh', PROGRESS],
   progress: ['threeWeeks', PROGRESS],
   'progress-records': ['threeWeeks', PROGRESS, scrollTo('Derniers quiz')],
-  'progress-empty-cards': ['fresh', press(/^Écouter/), PROGRESS, scrollTo('Derniers quiz')],
+  'progress-empty-cards': ['fresh', pressControl(/^Écouter/), PROGRESS, scrollTo('Derniers quiz')],
   'progress-complete': ['allMastered', PROGRESS],
-  'progress-calendar': ['threeWeeks', PROGRESS, press(/calendrier$/)],
-  'progress-names': ['threeWeeks', PROGRESS, press(/^En cours, /)],
-  'progress-names-empty': ['fresh', PROGRESS, press(/^Maîtrisés, /)],
-  'progress-past-quiz': ['threeWeeks', PROGRESS, press(/^Quiz, /)],
-  player: ['fresh', PLAYER, press('Aller à un nom'), search('30'), select(/^30\. /)],
+  'progress-calendar': ['threeWeeks', PROGRESS, pressControl(/calendrier$/)],
+  'progress-names': ['threeWeeks', PROGRESS, pressControl(/^En cours, /)],
+  'progress-names-empty': ['fresh', PROGRESS, pressControl(/^Maîtrisés, /)],
+  'progress-past-quiz': ['threeWeeks', PROGRESS, pressControl(/^Quiz, /)],
+  player: ['fresh', PLAYER, pressControl('Aller à un nom'), typeQuery('30'), selectRadio(/^30\. /)],
   'player-longest': [
     'fresh',
     PLAYER,
-    press('Aller à un nom'),
-    search('85'),
-    select(/^85\. /),
+    pressControl('Aller à un nom'),
+    typeQuery('85'),
+    selectRadio(/^85\. /),
     (page) => page.getByRole('switch').click(),
-    press('Lecture'),
+    pressControl('Lecture'),
   ],
-  'player-list': ['threeWeeks', PLAYER, press('Aller à un nom')],
-  'player-mini': ['threeWeeks', PLAYER, press('Lecture'), press('Réduire')],
+  'player-list': ['threeWeeks', PLAYER, pressControl('Aller à un nom')],
+  'player-mini': ['threeWeeks', PLAYER, pressControl('Lecture'), pressControl('Réduire')],
   settings: ['fresh', SETTINGS],
   'settings-reminder': ['threeWeeks', SETTINGS, turnReminderOn],
   'settings-reminder-denied': [
@@ -151,19 +155,19 @@ export const SCENES: Record<string, Scene> = {
     SETTINGS,
     turnReminderOn,
   ],
-  'settings-time': ['fresh', SETTINGS, press(/^Heure, /)],
-  'settings-name': ['threeWeeks', SETTINGS, press(/^Nom, /)],
-  'settings-reset': ['threeWeeks', SETTINGS, press('Réinitialiser la progression')],
+  'settings-time': ['fresh', SETTINGS, pressControl(/^Heure, /)],
+  'settings-name': ['threeWeeks', SETTINGS, pressControl(/^Nom, /)],
+  'settings-reset': ['threeWeeks', SETTINGS, pressControl('Réinitialiser la progression')],
   'settings-reset-done': [
     'threeWeeks',
     SETTINGS,
-    press('Réinitialiser la progression'),
-    press('Réinitialiser'),
+    pressControl('Réinitialiser la progression'),
+    pressControl('Réinitialiser'),
   ],
-  about: ['fresh', SETTINGS, press(/^À propos/)],
-  'about-credits': ['fresh', SETTINGS, press(/^À propos/), scrollTo('Versets')],
-  'audio-unavailable': ['fresh', failAudio, press(/^Écouter/)],
-  'save-failed': ['fresh', failStorage, press(/^Écouter/)],
+  about: ['fresh', SETTINGS, pressControl(/^À propos/)],
+  'about-credits': ['fresh', SETTINGS, pressControl(/^À propos/), scrollTo('Versets')],
+  'audio-unavailable': ['fresh', failAudio, pressControl(/^Écouter/)],
+  'save-failed': ['fresh', failStorage, pressControl(/^Écouter/)],
   'storage-corrupt': ['threeWeeks', reloadWithRecord('ihsa.streak', '{"version":1,"da')],
   'storage-unreadable': ['fresh', failReads],
   'error-screen': ['threeWeeks', failRendering, PROGRESS],

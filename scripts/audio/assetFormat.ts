@@ -1,11 +1,12 @@
 import path from 'node:path';
 
+import { getName } from '../../src/content/names';
+import { GAP_OPTIONS } from '../../src/domain/records';
+
 export const ASSET_DIRECTORY = path.resolve(__dirname, '../../assets/audio');
 
-export const NAME_IDS: readonly number[] = Array.from({ length: 99 }, (_, index) => index + 1);
-
 /** The playlist's gaps between names. */
-export const SILENCE_DURATIONS_SECONDS: readonly number[] = [1, 3];
+export const SILENCE_DURATIONS_SECONDS: readonly number[] = GAP_OPTIONS.filter((gap) => gap > 0);
 
 export const CREDIT_FILE_NAME = 'credit.json';
 
@@ -16,7 +17,7 @@ export const MAX_SPEECH_SECONDS = 8;
 export const MAX_TOTAL_BYTES = 2_000_000;
 
 export function getClipFileName(nameId: number): string {
-  return `${String(nameId).padStart(3, '0')}.mp3`;
+  return getName(nameId).audioFile;
 }
 
 export function getSilenceFileName(durationSeconds: number): string {

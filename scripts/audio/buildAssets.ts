@@ -2,12 +2,12 @@ import { cp, mkdir, readdir, rename, stat, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
+import { NAME_IDS } from '../../src/content/names';
 import {
   CREDIT_FILE_NAME,
   getClipFileName,
   getSilenceFileName,
   MAX_TOTAL_BYTES,
-  NAME_IDS,
   SILENCE_DURATIONS_SECONDS,
 } from './assetFormat';
 import type { AudioCredit } from './credit';

@@ -11,8 +11,8 @@ export type ImportOptions = { readonly outputDirectory: string } & (
   | { readonly source: 'directory'; readonly sourceDirectory: string; readonly credit: AudioCredit }
 );
 
-const HttpUrlSchema = v.pipe(v.string(), v.url(), v.regex(/^https?:\/\/[!-~]+$/));
-const ContactSchema = v.union([v.pipe(v.string(), v.email()), HttpUrlSchema]);
+const httpUrlSchema = v.pipe(v.string(), v.url(), v.regex(/^https?:\/\/[!-~]+$/));
+const contactSchema = v.union([v.pipe(v.string(), v.email()), httpUrlSchema]);
 
 export function parseImportOptions(args: string[]): ImportOptions {
   const { values } = parseArgs({
@@ -39,7 +39,7 @@ export function parseImportOptions(args: string[]): ImportOptions {
     if (credit !== undefined || licenseUrl !== undefined) {
       throw new Error('--credit and --license-url require --source-directory.');
     }
-    if (!v.is(ContactSchema, contact)) {
+    if (!v.is(contactSchema, contact)) {
       throw new Error(
         '--contact must be your email address or URL: Wikimedia requires one in the User-Agent.',
       );
@@ -53,7 +53,7 @@ export function parseImportOptions(args: string[]): ImportOptions {
   if (!credit?.trim()) {
     throw new Error('--source-directory requires --credit, the French text that About displays.');
   }
-  if (licenseUrl !== undefined && !v.is(HttpUrlSchema, licenseUrl)) {
+  if (licenseUrl !== undefined && !v.is(httpUrlSchema, licenseUrl)) {
     throw new Error(`--license-url must be an http or https URL; received "${licenseUrl}".`);
   }
   return {

@@ -10,7 +10,7 @@ export const TEXT_PRESETS = {
   heading: { fontFamily: 'Lora_600SemiBold', fontSize: 22, lineHeight: 29 },
   cardTitle: { fontFamily: 'Lora_600SemiBold', fontSize: 18, lineHeight: 24 },
   body: { fontFamily: 'Figtree_400Regular', fontSize: 16, lineHeight: 23 },
-  bodyMedium: { fontFamily: 'Figtree_600SemiBold', fontSize: 16, lineHeight: 22 },
+  bodySemiBold: { fontFamily: 'Figtree_600SemiBold', fontSize: 16, lineHeight: 22 },
   bodyBold: { fontFamily: 'Figtree_700Bold', fontSize: 16, lineHeight: 22 },
   label: { fontFamily: 'Figtree_600SemiBold', fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: 'Figtree_400Regular', fontSize: 13.5, lineHeight: 19 },
@@ -31,7 +31,6 @@ export type TextVariant = keyof typeof TEXT_PRESETS;
 interface ArabicPreset {
   fontFamily: FontFamily;
   fontSize: number;
-  /** Android clips the vowel marks when the line is tighter than this. */
   lineHeightRatio: number;
 }
 

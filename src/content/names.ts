@@ -71,3 +71,13 @@ export function getTranslation(name: Name, language: Language): string {
 export function getMeaning(name: Name, language: Language): string {
   return name[MEANING_FIELDS[language]];
 }
+
+/** Null in Arabic, where a translation would repeat the text. */
+export function getInvocationTranslation(name: Name, language: Language): string | null {
+  return { fr: name.invocationFr, en: name.invocationEn, ar: null }[language];
+}
+
+/** Null in Arabic, where a translation would repeat the text. */
+export function getVerseTranslation(name: Name, language: Language): string | null {
+  return { fr: name.verseFr, en: name.verseEn, ar: null }[language];
+}

@@ -73,22 +73,23 @@ function takeFirst(nameIds: number[], count: number): number[] {
 export function createDailyPlan(records: PlanRecords, today: string): DailyPlan {
   const { scheduledNames, firstTimeIds } = partitionNames(records, today);
   const dueIds = scheduledNames.filter((name) => name.dueDate <= today).map((name) => name.nameId);
-  const answered = countAnsweredToday(records, today);
+  const answerCounts = countAnsweredToday(records, today);
   const nextReviewDate = getNextReviewDate(scheduledNames, today);
 
   // Today's finished reviews count too, or the end of a full session would unlock new names.
-  const hasBacklog = dueIds.length + answered.due > DAILY_REVIEW_LIMIT;
+  const hasBacklog = dueIds.length + answerCounts.due > DAILY_REVIEW_LIMIT;
   const session = {
-    reviewIds: takeFirst(dueIds, DAILY_REVIEW_LIMIT - answered.due),
+    reviewIds: takeFirst(dueIds, DAILY_REVIEW_LIMIT - answerCounts.due),
     firstTimeIds: hasBacklog
       ? []
-      : takeFirst(firstTimeIds, DAILY_FIRST_TIME_LIMIT - answered.firstTime),
+      : takeFirst(firstTimeIds, DAILY_FIRST_TIME_LIMIT - answerCounts.firstTime),
   };
   if (session.reviewIds.length + session.firstTimeIds.length > 0) {
     return { status: scheduledNames.length === 0 ? 'firstDay' : 'due', ...session, nextReviewDate };
   }
 
-  const status = answered.firstTime + answered.due + answered.early > 0 ? 'done' : 'nothingDue';
+  const status =
+    answerCounts.firstTime + answerCounts.due + answerCounts.early > 0 ? 'done' : 'nothingDue';
   if (firstTimeIds.length > 0 && dueIds.length <= DAILY_REVIEW_LIMIT) {
     const extraIds = takeFirst(firstTimeIds, DAILY_FIRST_TIME_LIMIT);
     return { status, reviewIds: [], firstTimeIds: extraIds, nextReviewDate };

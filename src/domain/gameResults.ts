@@ -1,7 +1,7 @@
 import type { PairsBest, PairsLevel, PairsResult, QuizResult } from './records';
 
 const MAX_QUIZ_RESULT_COUNT = 200;
-const RECENT_QUIZ_RESULT_COUNT = 5;
+export const RECENT_QUIZ_RESULT_COUNT = 5;
 
 export function addQuizResult(results: readonly QuizResult[], result: QuizResult): QuizResult[] {
   return [...results, result].slice(-MAX_QUIZ_RESULT_COUNT);

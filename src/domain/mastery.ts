@@ -18,6 +18,11 @@ export function getMasteryState(progress: ByNameId<NameProgress>, nameId: number
   return progress[nameId]?.state ?? 'new';
 }
 
+/** The steps done out of `CORRECT_ANSWERS_TO_MASTER`; a name marked by hand has them all. */
+export function getMasteryStepCount({ state, correctStreak }: NameProgress): number {
+  return state === 'mastered' ? CORRECT_ANSWERS_TO_MASTER : correctStreak;
+}
+
 export function applyInteraction(progress: NameProgress, now: Date): NameProgress {
   return {
     ...progress,

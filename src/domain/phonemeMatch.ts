@@ -62,9 +62,9 @@ export function getSpellingCost(
   allowsTypo: boolean,
 ): number {
   // Most names are rejected here, which is several times faster than trying their spellings.
-  const foreignLetters = stem.letterMask & ~pronunciation.letterMask;
-  const hasSeveralForeignLetters = (foreignLetters & (foreignLetters - 1)) !== 0;
-  if (allowsTypo ? hasSeveralForeignLetters : foreignLetters !== 0) return NO_MATCH;
+  const unmatchedLetterMask = stem.letterMask & ~pronunciation.letterMask;
+  const hasSeveralForeignLetters = (unmatchedLetterMask & (unmatchedLetterMask - 1)) !== 0;
+  if (allowsTypo ? hasSeveralForeignLetters : unmatchedLetterMask !== 0) return NO_MATCH;
   if (stem.needsSunLetter && !pronunciation.startsWithSunLetter) return NO_MATCH;
 
   return getCost(stem.letters, 0, pronunciation.phonemes, 0, allowsTypo);

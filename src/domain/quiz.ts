@@ -7,7 +7,7 @@ const OPTION_COUNT = 4;
 
 export const QUIZ_LENGTHS = [10, 20] as const;
 
-export const DEFAULT_QUIZ_OPTIONS: { direction: QuizDirection; questionCount: number } = {
+export const DEFAULT_QUIZ_SETTINGS: { direction: QuizDirection; questionCount: number } = {
   direction: 'arToMeaning',
   questionCount: QUIZ_LENGTHS[0],
 };
@@ -17,7 +17,7 @@ export interface QuizQuestion {
   optionIds: number[];
 }
 
-interface QuizOptions {
+interface CreateQuizParameters {
   sourceIds: readonly number[];
   questionCount: number;
   getRandomNumber: GetRandomNumber;
@@ -27,7 +27,7 @@ export function createQuiz({
   sourceIds,
   questionCount,
   getRandomNumber,
-}: QuizOptions): QuizQuestion[] {
+}: CreateQuizParameters): QuizQuestion[] {
   function addOptions(selectedIds: number[], candidateIds: readonly number[]): number[] {
     return addDistinctNames({
       selectedIds,
@@ -54,4 +54,17 @@ export function getMissedIds(
   return questions
     .filter((question, index) => chosenIds[index] !== question.nameId)
     .map((question) => question.nameId);
+}
+
+/** "locked" is an option that was neither chosen nor correct. */
+export type OptionStatus = 'open' | 'locked' | 'correct' | 'wrong';
+
+export function getOptionStatus(
+  question: QuizQuestion,
+  optionId: number,
+  chosenId: number | undefined,
+): OptionStatus {
+  if (chosenId === undefined) return 'open';
+  if (optionId === question.nameId) return 'correct';
+  return optionId === chosenId ? 'wrong' : 'locked';
 }

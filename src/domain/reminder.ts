@@ -1,8 +1,10 @@
 import { getName, getTranslation, NAME_IDS } from '../content/names';
 import type { Language } from '../content/types';
+import { getMasteryState } from './mastery';
+import type { GetRandomNumber } from './random';
 import type { ByNameId, NameProgress, Reminder } from './records';
 
-export type ReminderChanges = Partial<Pick<Reminder, 'hour' | 'minute' | 'mode' | 'nameId'>>;
+export type ReminderChanges = Partial<Pick<Reminder, 'hour' | 'minute' | 'nameId'>>;
 
 export const DEFAULT_REMINDER: Reminder = {
   enabled: false,
@@ -16,8 +18,7 @@ export const DEFAULT_REMINDER: Reminder = {
 /** Keeps `mode` and `nameId` consistent: the mode is "fixed" exactly when there is a `nameId`. */
 export function applyReminderChanges(reminder: Reminder, changes: ReminderChanges): Reminder {
   const editedReminder = { ...reminder, ...changes };
-  const nameId = changes.mode === 'nextToLearn' ? null : editedReminder.nameId;
-  return { ...editedReminder, nameId, mode: nameId === null ? 'nextToLearn' : 'fixed' };
+  return { ...editedReminder, mode: editedReminder.nameId === null ? 'nextToLearn' : 'fixed' };
 }
 
 /**
@@ -29,11 +30,10 @@ export function getReminderNameId(
   progress: ByNameId<NameProgress>,
 ): number | null {
   if (reminder.mode === 'fixed') return reminder.nameId;
-  return NAME_IDS.find((nameId) => progress[nameId]?.state !== 'mastered') ?? null;
+  return NAME_IDS.find((nameId) => getMasteryState(progress, nameId) !== 'mastered') ?? null;
 }
 
-/** `getRandomNumber` returns a value in [0, 1). */
-export function getRandomNameId(getRandomNumber: () => number): number {
+export function getRandomNameId(getRandomNumber: GetRandomNumber): number {
   return 1 + Math.floor(getRandomNumber() * NAME_IDS.length);
 }
 

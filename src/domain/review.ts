@@ -33,6 +33,16 @@ export function getDueDate(
   return progress.state === 'mastered' || progress.correctStreak > 0 ? today : null;
 }
 
+/** The due date, or today for a name that is overdue. */
+export function getNextReviewDay(
+  entry: ReviewEntry | undefined,
+  progress: NameProgress,
+  today: string,
+): string | null {
+  const dueDate = getDueDate(entry, progress, today);
+  return dueDate !== null && dueDate < today ? today : dueDate;
+}
+
 /** The estimated probability of recalling the name today; 0 when it was never answered. */
 export function getRecallProbability(entry: ReviewEntry | undefined, today: string): number {
   if (!entry?.memory) {

@@ -19,7 +19,7 @@ const RANK = {
   gloss: 1000,
 };
 
-/** No field is half as long, so longer input is rejected before any work is done on it. */
+/** Over twice the length of the longest indexed field; a longer query returns no name. */
 const MAX_QUERY_LENGTH = 80;
 /** One typo turns almost any shorter text into a word. */
 const MIN_TYPO_LENGTH = 4;

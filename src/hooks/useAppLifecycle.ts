@@ -22,7 +22,7 @@ export function useAppLifecycle(): void {
     function handleForeground(): void {
       clockStore.setState({ isForeground: true });
       refreshDate();
-      void reminderStore.getState().synchronize();
+      void reminderStore.getState().synchronizeSchedule();
     }
 
     handleForeground();

@@ -13,7 +13,7 @@ import {
 } from '@/domain/flashcards';
 
 import { useAppStores } from './useAppStores';
-import { useNewlyMasteredIds } from './useNewlyMasteredIds';
+import { useGetNewlyMasteredIds } from './useGetNewlyMasteredIds';
 
 export interface FlashcardSummary extends FlashcardOutcome {
   newlyMasteredIds: readonly number[];
@@ -41,7 +41,7 @@ interface FlashcardControls extends Omit<SessionState, 'undoSteps'> {
 
 export function useFlashcardSession(deck: FlashcardDeck): FlashcardControls {
   const { learningActions } = useAppStores();
-  const getNewlyMasteredIds = useNewlyMasteredIds();
+  const getNewlyMasteredIds = useGetNewlyMasteredIds();
   // A store, unlike React state, is current for a second event that precedes the next render.
   const [store] = useState(() =>
     createStore<SessionState>(() => ({

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
-import { MISMATCH_MS } from '@/constants/timing';
+import { MISMATCH_MS, PAIRS_SUMMARY_DELAY_MS } from '@/constants/timing';
 import type { Language } from '@/content/types';
 import { isNewPairsBest } from '@/domain/gameResults';
 import {
@@ -72,7 +72,7 @@ export function usePairsGame(level: PairsLevel): PairsControls {
     if (!isFinished) {
       return undefined;
     }
-    const timer = setTimeout(() => setIsSummaryVisible(true), MISMATCH_MS);
+    const timer = setTimeout(() => setIsSummaryVisible(true), PAIRS_SUMMARY_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isFinished]);
 

@@ -7,7 +7,7 @@ import type { StackParamList } from '@/navigation/routes';
 import { playLightHaptic } from '@/services/haptics';
 
 import { useAppStores } from './useAppStores';
-import { useNewlyMasteredIds } from './useNewlyMasteredIds';
+import { useGetNewlyMasteredIds } from './useGetNewlyMasteredIds';
 
 interface QuizState {
   questions: readonly QuizQuestion[];
@@ -29,7 +29,7 @@ export function useQuizSession({
   direction,
 }: StackParamList['Quiz']): QuizControls {
   const { learningActions } = useAppStores();
-  const getNewlyMasteredIds = useNewlyMasteredIds();
+  const getNewlyMasteredIds = useGetNewlyMasteredIds();
   const [store] = useState(() =>
     createStore<QuizState>(() => ({
       questions: createQuiz({ sourceIds, questionCount, getRandomNumber: Math.random }),

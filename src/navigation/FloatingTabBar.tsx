@@ -1,19 +1,22 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { CONTENT_COLUMN, RADIUS } from '@/constants/layout';
+import { CONTENT_COLUMN, FLOATING_SHADOW, MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
 import { MINI_PLAYER_GAP, MINI_PLAYER_HEIGHT, TAB_BAR_HEIGHT } from '@/constants/tabBarMetrics';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 
 import type { TabParamList } from './routes';
+
+/** VoiceOver has no trait for a tab, and would announce no role at all. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS = {
   Names: 'book',
@@ -44,7 +47,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
           {
             backgroundColor: colors.surface,
             borderColor: colors.border,
-            boxShadow: `0 6px 20px ${colors.shadow}`,
+            boxShadow: `${FLOATING_SHADOW} ${colors.shadow}`,
           },
         ]}
       >
@@ -56,7 +59,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`tabs.${tabName}`)}
               aria-selected={isSelected}
               onPress={() => openTab(route)}
@@ -66,7 +69,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
               ]}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={22} />
-              <AppText variant="small" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.none}>
+              <AppText variant="small" color={color} maxFontScale={MAX_FONT_SCALE.none}>
                 {t(`tabs.${tabName}`)}
               </AppText>
             </Touchable>
@@ -92,7 +95,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexBasis: 'auto',
-    minWidth: 48,
+    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

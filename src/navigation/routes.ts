@@ -32,7 +32,7 @@ export type StackParamList = {
   About: undefined;
 };
 
-export type StackScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
+export type StackRouteProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,
   RouteName
 >;

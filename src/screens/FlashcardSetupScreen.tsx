@@ -11,11 +11,11 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { NAME_COUNT } from '@/content/names';
 import { createFreeDeck, DECK_SIZES } from '@/domain/flashcards';
 import { useNameSource } from '@/hooks/useNameSource';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
 export function FlashcardSetupScreen({
   navigation,
-}: StackScreenProps<'FlashcardSetup'>): ReactElement {
+}: StackRouteProps<'FlashcardSetup'>): ReactElement {
   const { t } = useTranslation();
   const selection = useNameSource();
   const [deckSize, setDeckSize] = useState<number>(DECK_SIZES[0]);

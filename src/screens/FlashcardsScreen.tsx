@@ -9,12 +9,12 @@ import { SessionHeader } from '@/components/learn/SessionHeader';
 import { Screen } from '@/components/ui/Screen';
 import { createFreeDeck, getCurrentCard } from '@/domain/flashcards';
 import { useFlashcardSession } from '@/hooks/useFlashcardSession';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
 export function FlashcardsScreen({
   navigation,
   route,
-}: StackScreenProps<'Flashcards'>): ReactElement {
+}: StackRouteProps<'Flashcards'>): ReactElement {
   const { t } = useTranslation();
   const { session, pendingAnswer, summary, canUndo, answerCard, undoAnswer } = useFlashcardSession(
     route.params.deck,

@@ -8,9 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { NAME_COUNT } from '@/content/names';
 import { useReadingTimer } from '@/hooks/useReadingTimer';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function NameDetailScreen({ route }: StackScreenProps<'NameDetail'>): ReactElement {
+export function NameDetailScreen({ route }: StackRouteProps<'NameDetail'>): ReactElement {
   const [nameId, setNameId] = useState(route.params.nameId);
   useReadingTimer(nameId);
 

@@ -13,9 +13,9 @@ import { getNameIdsInState } from '@/domain/progressSummary';
 import { MASTERY_STATES } from '@/domain/records';
 import { useRecords } from '@/hooks/useAppStores';
 import { useOpenName } from '@/hooks/useOpenName';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function NamesByStateScreen({ route }: StackScreenProps<'NamesByState'>): ReactElement {
+export function NamesByStateScreen({ route }: StackRouteProps<'NamesByState'>): ReactElement {
   const { t } = useTranslation();
   const openName = useOpenName();
   const [masteryState, setMasteryState] = useState(route.params.masteryState);

@@ -9,9 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { isGameFinished } from '@/domain/pairs';
 import { usePairsGame } from '@/hooks/usePairsGame';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function PairsScreen({ navigation, route }: StackScreenProps<'Pairs'>): ReactElement {
+export function PairsScreen({ navigation, route }: StackRouteProps<'Pairs'>): ReactElement {
   const { t } = useTranslation();
   const { level } = route.params;
   const { game, isNewBest, isSummaryVisible, flipCard } = usePairsGame(level);

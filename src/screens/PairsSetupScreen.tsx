@@ -7,9 +7,9 @@ import { LevelCard } from '@/components/pairs/LevelCard';
 import { Section } from '@/components/ui/Section';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { PAIRS_LEVELS } from '@/domain/records';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function PairsSetupScreen({ navigation }: StackScreenProps<'PairsSetup'>): ReactElement {
+export function PairsSetupScreen({ navigation }: StackRouteProps<'PairsSetup'>): ReactElement {
   const { t } = useTranslation();
   return (
     <StackScreen title={t('pairs.title')}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { QuizResults } from '@/components/quiz/QuizResults';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function PastQuizScreen({ route }: StackScreenProps<'PastQuiz'>): ReactElement {
+export function PastQuizScreen({ route }: StackRouteProps<'PastQuiz'>): ReactElement {
   return <QuizResults result={route.params.result} />;
 }

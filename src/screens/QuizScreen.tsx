@@ -9,9 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { useQuizSession } from '@/hooks/useQuizSession';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function QuizScreen({ route }: StackScreenProps<'Quiz'>): ReactElement | null {
+export function QuizScreen({ route }: StackRouteProps<'Quiz'>): ReactElement | null {
   const { t } = useTranslation();
   const { questions, questionIndex, chosenIds, summary, chooseOption, showNextQuestion } =
     useQuizSession(route.params);

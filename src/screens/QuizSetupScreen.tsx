@@ -8,16 +8,16 @@ import { StartFooter } from '@/components/learn/StartFooter';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { DEFAULT_QUIZ_OPTIONS, QUIZ_LENGTHS } from '@/domain/quiz';
+import { DEFAULT_QUIZ_SETTINGS, QUIZ_LENGTHS } from '@/domain/quiz';
 import { QUIZ_DIRECTIONS } from '@/domain/records';
 import { useNameSource } from '@/hooks/useNameSource';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function QuizSetupScreen({ navigation }: StackScreenProps<'QuizSetup'>): ReactElement {
+export function QuizSetupScreen({ navigation }: StackRouteProps<'QuizSetup'>): ReactElement {
   const { t } = useTranslation();
   const selection = useNameSource();
-  const [direction, setDirection] = useState(DEFAULT_QUIZ_OPTIONS.direction);
-  const [questionCount, setQuestionCount] = useState(DEFAULT_QUIZ_OPTIONS.questionCount);
+  const [direction, setDirection] = useState(DEFAULT_QUIZ_SETTINGS.direction);
+  const [questionCount, setQuestionCount] = useState(DEFAULT_QUIZ_SETTINGS.questionCount);
   const { sourceIds } = selection;
 
   const footer = (

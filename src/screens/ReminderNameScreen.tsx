@@ -5,16 +5,16 @@ import { NamePicker } from '@/components/names/NamePicker';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAppStores, useRecords } from '@/hooks/useAppStores';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function ReminderNameScreen({ navigation }: StackScreenProps<'ReminderName'>): ReactElement {
+export function ReminderNameScreen({ navigation }: StackRouteProps<'ReminderName'>): ReactElement {
   const { t } = useTranslation();
-  const { edit } = useAppStores().reminderStore.getState();
+  const { editReminder } = useAppStores().reminderStore.getState();
   const checkedNameId = useRecords((records) => records.reminder?.nameId ?? null);
-  const pickName = useCallback((nameId: number) => edit({ mode: 'fixed', nameId }), [edit]);
+  const pickName = useCallback((nameId: number) => editReminder({ nameId }), [editReminder]);
 
   function pickNextToLearn(): void {
-    void edit({ mode: 'nextToLearn' });
+    void editReminder({ nameId: null });
     navigation.goBack();
   }
 

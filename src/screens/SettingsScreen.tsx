@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactElement {
       <Section title={t('settings.language')}>
         <LanguageControl />
       </Section>
-      <Section title={t('reminder.channelName')}>
+      <Section title={t('reminder.title')}>
         <ReminderSettings />
       </Section>
       <Section title={t('player.gap')}>

@@ -11,9 +11,9 @@ import { getTheme } from '@/content/themes';
 import { createNameItems } from '@/domain/nameList';
 import { useAppStores } from '@/hooks/useAppStores';
 import { useOpenName } from '@/hooks/useOpenName';
-import type { StackScreenProps } from '@/navigation/routes';
+import type { StackRouteProps } from '@/navigation/routes';
 
-export function ThemeDetailScreen({ route }: StackScreenProps<'ThemeDetail'>): ReactElement {
+export function ThemeDetailScreen({ route }: StackRouteProps<'ThemeDetail'>): ReactElement {
   const { t } = useTranslation();
   const { learningActions } = useAppStores();
   const openName = useOpenName();

@@ -46,7 +46,7 @@ function getTimeZone(): string | null {
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-    name: i18n.t('reminder.channelName'),
+    name: i18n.t('reminder.title'),
     importance: AndroidImportance.DEFAULT,
   });
 }

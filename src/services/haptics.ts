@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 export function playLightHaptic(): void {
-  void impactAsync(ImpactFeedbackStyle.Light);
+  // A device without a vibrator loses nothing but the feedback.
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
 }

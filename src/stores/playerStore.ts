@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { NAME_COUNT } from '@/content/names';
+import { getAdjacentIndex } from '@/domain/playlistOrder';
 import type { AudioPlayer, Playlist, PlaylistListener } from '@/services/audioPlayer';
 
 import { type RecordStore, updateSettings } from './recordStore';
@@ -14,6 +15,7 @@ export interface PlayerState {
   /** The status of continuous playback. */
   readonly status: 'stopped' | 'playing' | 'paused';
   readonly isRepeating: boolean;
+  readonly playClip: (nameId: number) => void;
   readonly toggleClip: (nameId: number) => void;
   readonly stopClip: () => void;
   readonly play: () => void;
@@ -47,13 +49,14 @@ export function createPlayerStore(options: PlayerStoreOptions): PlayerStore {
     clipNameId: null,
     status: 'stopped',
     isRepeating: false,
+    playClip,
     toggleClip,
     stopClip,
     play,
     pause,
     stop,
-    skipToNext: () => skipToIndex(getAdjacentIndex(1)),
-    skipToPrevious: () => skipToIndex(getAdjacentIndex(-1)),
+    skipToNext: () => skipByOffset(1),
+    skipToPrevious: () => skipByOffset(-1),
     skipToIndex,
     toggleRepeat,
   }));
@@ -79,14 +82,17 @@ export function createPlayerStore(options: PlayerStoreOptions): PlayerStore {
     if (lastIndex !== getIndex()) updateSettings(recordStore, { lastIndex });
   }
 
-  /** Wraps around with repeat on; otherwise the result can be out of range. */
-  function getAdjacentIndex(offset: 1 | -1): number {
-    const index = getIndex() + offset;
-    return store.getState().isRepeating ? (index + NAME_COUNT) % NAME_COUNT : index;
+  function skipByOffset(offset: 1 | -1): void {
+    const index = getAdjacentIndex(getIndex(), offset, store.getState().isRepeating);
+    if (index !== null) skipToIndex(index);
   }
 
   function toggleClip(nameId: number): void {
-    if (store.getState().clipNameId === nameId) return stopClip();
+    if (store.getState().clipNameId === nameId) stopClip();
+    else playClip(nameId);
+  }
+
+  function playClip(nameId: number): void {
     pause();
     store.setState({ clipNameId: nameId });
     try {

@@ -103,7 +103,7 @@ export const reminderSchema = v.nullable(
       nameId: v.nullable(nameIdSchema),
       scheduledNotificationId: v.nullable(v.string()),
     }),
-    v.check((reminder) => reminder.mode !== 'fixed' || reminder.nameId !== null),
+    v.check((reminder) => (reminder.mode === 'fixed') === (reminder.nameId !== null)),
   ),
 );
 

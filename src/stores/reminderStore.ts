@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { GetRandomNumber } from '@/domain/random';
 import type { Records, Reminder } from '@/domain/records';
 import {
   applyReminderChanges,
@@ -23,10 +24,10 @@ export interface ReminderState {
   readonly scheduledNameId: number | null;
   readonly turnOn: () => Promise<void>;
   readonly turnOff: () => Promise<void>;
-  readonly edit: (changes: ReminderChanges) => Promise<void>;
-  readonly remove: () => Promise<void>;
+  readonly editReminder: (changes: ReminderChanges) => Promise<void>;
+  readonly removeReminder: () => Promise<void>;
   /** To be called on launch and on return to the foreground. Never requests permission. */
-  readonly synchronize: () => Promise<void>;
+  readonly synchronizeSchedule: () => Promise<void>;
 }
 
 export type ReminderStore = StoreApi<ReminderState>;
@@ -34,7 +35,7 @@ export type ReminderStore = StoreApi<ReminderState>;
 interface ReminderDependencies {
   readonly scheduler: ReminderScheduler;
   readonly recordStore: RecordStore;
-  readonly getRandomNumber: () => number;
+  readonly getRandomNumber: GetRandomNumber;
 }
 
 /** Whether a change of language or progress alters the text of an enabled reminder. */
@@ -63,25 +64,25 @@ export function createReminderStore({
       if (!getReminder().enabled) isPermissionRequestPending = true;
       set({ problem: null });
       recordStore.setState({ reminder: { ...getReminder(), enabled: true } });
-      return enqueue(reconcile);
+      return enqueueTask(reconcileSchedule);
     },
     turnOff: () => {
       set({ problem: null });
       setRecordField('enabled', false);
-      return enqueue(reconcile);
+      return enqueueTask(reconcileSchedule);
     },
-    edit: (changes) => {
+    editReminder: (changes) => {
       recordStore.setState({ reminder: applyReminderChanges(getReminder(), changes) });
-      return enqueue(reconcile);
+      return enqueueTask(reconcileSchedule);
     },
-    remove: () => {
+    removeReminder: () => {
       set({ problem: null });
       recordStore.setState({ reminder: null });
-      return enqueue(reconcile);
+      return enqueueTask(reconcileSchedule);
     },
-    synchronize: () => {
-      void enqueue(reconcile);
-      return enqueue(clearResolvedPermissionProblem);
+    synchronizeSchedule: () => {
+      void enqueueTask(reconcileSchedule);
+      return enqueueTask(clearResolvedPermissionProblem);
     },
   }));
 
@@ -89,8 +90,8 @@ export function createReminderStore({
    * Runs tasks one at a time. Edits therefore cannot interleave, and the return to the foreground
    * that Android's permission dialog causes is handled only after the user's answer.
    */
-  function enqueue(task: () => Promise<void>): Promise<void> {
-    // A task rejects only while the reminder is off, and the next `synchronize` repeats it.
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    // A task rejects only while the reminder is off, and the next `synchronizeSchedule` repeats it.
     queue = queue.then(task).catch(() => undefined);
     return queue;
   }
@@ -103,7 +104,7 @@ export function createReminderStore({
   }
 
   /** Makes the scheduler match the records as they are when the task runs. */
-  async function reconcile(): Promise<void> {
+  async function reconcileSchedule(): Promise<void> {
     const shouldRequestPermission = isPermissionRequestPending;
     isPermissionRequestPending = false;
 
@@ -169,7 +170,7 @@ export function createReminderStore({
   }
 
   recordStore.subscribe((records, previousRecords) => {
-    if (hasContentChanged(records, previousRecords)) void enqueue(reconcile);
+    if (hasContentChanged(records, previousRecords)) void enqueueTask(reconcileSchedule);
   });
 
   return store;

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { NativeTimePicker } from '@/components/settings/NativeTimePicker';
 import '@/locales/i18n';
-import { getTimeWheels, pickTime, press } from '@test/support/actions';
+import { getTimeWheels, pickTime, pressControl } from '@test/support/actions';
 
 const isAndroid = Platform.OS === 'android';
 const onConfirm = jest.fn();
@@ -41,7 +41,7 @@ test('it confirms the chosen time once', async () => {
 });
 
 test('cancelling confirms no time', async () => {
-  await (isAndroid ? getNativeProps().onDismiss() : press('Annuler'));
+  await (isAndroid ? getNativeProps().onDismiss() : pressControl('Annuler'));
 
   expect(onCancel).toHaveBeenCalledTimes(1);
   expect(onConfirm).not.toHaveBeenCalled();

@@ -42,7 +42,7 @@ const LATIN_TEXTS = [
 ];
 
 describe('bundled fonts', () => {
-  it.each([
+  test.each([
     ['amiri-quran/400Regular/AmiriQuran_400Regular.ttf', collectTexts(NAMES, ['verseAr'])],
     [
       'scheherazade-new/600SemiBold/ScheherazadeNew_600SemiBold.ttf',

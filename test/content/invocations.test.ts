@@ -66,26 +66,26 @@ function findMismatches(texts, pattern) {
 }
 
 describe('INVOCATIONS', () => {
-  it('has exactly the ids 1 to 99', () => {
+  test('has exactly the ids 1 to 99', () => {
     expect(Object.keys(INVOCATIONS).map(Number)).toEqual(NAME_IDS);
   });
 
-  it.each(FIELDS)('repeats an %s value only within a pair', (field) => {
+  test.each(FIELDS)('repeats an %s value only within a pair', (field) => {
     expect(new Set(getTexts(field)).size).toBe(NAME_IDS.length - PAIRS.length);
   });
 
-  it.each(PAIRS)('shares one invocation between names %i and %i', (firstId, secondId) => {
+  test.each(PAIRS)('shares one invocation between names %i and %i', (firstId, secondId) => {
     expect(INVOCATIONS[firstId]).toBe(INVOCATIONS[secondId]);
   });
 
-  it('invokes name 90 together with Al-Mou‘tî', () => {
+  test('invokes name 90 together with Al-Mou‘tî', () => {
     expect(INVOCATIONS[90]).toMatchObject({
       invocationAr: expect.stringContaining('يَا مُعْطِي،'),
       invocationPhonetic: expect.stringContaining('Yâ Mou‘tî,'),
     });
   });
 
-  it('contains no digits', () => {
+  test('contains no digits', () => {
     expect(findMatches(getTexts(...FIELDS), /\p{N}/u)).toEqual([]);
   });
 });
@@ -93,22 +93,22 @@ describe('INVOCATIONS', () => {
 describe('Arabic text', () => {
   const texts = getTexts('invocationAr');
 
-  it('contains its name in the vocative', () => {
+  test('contains its name in the vocative', () => {
     for (const name of NAME_ENTRIES) {
       expect(INVOCATIONS[name.id]?.invocationAr).toContain(`يَا ${getVocative(name).arabic}،`);
     }
   });
 
-  it('contains only Arabic letters, vowel marks and punctuation', () => {
+  test('contains only Arabic letters, vowel marks and punctuation', () => {
     expect(findMismatches(texts, /^[\u0621-\u063A\u0641-\u0652\u0670، ]+\.$/)).toEqual([]);
   });
 
-  it('is fully vowelled', () => {
+  test('is fully vowelled', () => {
     const words = texts.flatMap((text) => text.split(' '));
     expect(words.filter((word) => !isFullyVowelled(word))).toEqual([]);
   });
 
-  it('is in NFC', () => {
+  test('is in NFC', () => {
     expect(texts.filter((text) => text !== text.normalize('NFC'))).toEqual([]);
   });
 });
@@ -116,18 +116,18 @@ describe('Arabic text', () => {
 describe('phonetic text', () => {
   const texts = getTexts('invocationPhonetic');
 
-  it('spells its name as the name entry does', () => {
+  test('spells its name as the name entry does', () => {
     for (const name of NAME_ENTRIES) {
       const invocation = INVOCATIONS[name.id]?.invocationPhonetic.replace(/^Yâ/, 'yâ');
       expect(invocation).toContain(`yâ ${getVocative(name).phonetic},`);
     }
   });
 
-  it('uses only the phonetic alphabet', () => {
+  test('uses only the phonetic alphabet', () => {
     expect(findMismatches(texts, /^(?:o[uû]|[cg]h|[aâiîbdfhjklmnqrstwyz‘’, -])+\.$/i)).toEqual([]);
   });
 
-  it('ends in the pausal form', () => {
+  test('ends in the pausal form', () => {
     const textsWithShortFinalVowel = Object.values(INVOCATIONS)
       .filter(({ invocationAr }) => !/ة\p{M}\.$/u.test(invocationAr))
       .map(({ invocationPhonetic }) => invocationPhonetic)
@@ -137,7 +137,7 @@ describe('phonetic text', () => {
 });
 
 describe('typography', () => {
-  it.each([
+  test.each([
     ['invocationAr', /^يَا [^.]+\.$/],
     ['invocationPhonetic', /^Yâ [^.]+\.$/],
     ['invocationFr', /^Ô [^.]+\.$/],
@@ -146,29 +146,29 @@ describe('typography', () => {
     expect(findMismatches(getTexts(field), pattern)).toEqual([]);
   });
 
-  it('contains no straight quotes', () => {
+  test('contains no straight quotes', () => {
     expect(findMatches(getTexts(...LATIN_FIELDS), /['"]/)).toEqual([]);
   });
 
-  it('contains no consecutive spaces or space before a comma or full stop', () => {
+  test('contains no consecutive spaces or space before a comma or full stop', () => {
     expect(findMatches(getTexts(...FIELDS), /\s[\s,،.]/)).toEqual([]);
   });
 
-  it('puts U+00A0 before French double punctuation', () => {
+  test('puts U+00A0 before French double punctuation', () => {
     expect(findMatches(getTexts('invocationFr'), /[^\u00A0][:;?!]/)).toEqual([]);
   });
 
-  it('capitalises French pronouns that refer to God', () => {
+  test('capitalises French pronouns that refer to God', () => {
     expect(
       findMatches(getTexts('invocationFr'), /[ -](?:(?:tu|te|toi|ton|ta|tes)[ ,.]|t’)/),
     ).toEqual([]);
   });
 
-  it('addresses God in the French singular', () => {
+  test('addresses God in the French singular', () => {
     expect(findMatches(getTexts('invocationFr'), /\b(?:vous|votre|vos)\b/i)).toEqual([]);
   });
 
-  it('capitalises English pronouns that refer to God', () => {
+  test('capitalises English pronouns that refer to God', () => {
     expect(findMatches(getTexts('invocationEn'), /\byou(?:rs?|rself)?\b/)).toEqual([]);
   });
 });

@@ -44,13 +44,13 @@ function listPairs(ids) {
 }
 
 describe('areNearSynonyms', () => {
-  it('relates every pair within a required group', () => {
+  test('relates every pair within a required group', () => {
     const pairs = REQUIRED_GROUPS.flatMap(listPairs);
 
     expect(pairs.filter(([firstId, secondId]) => !areNearSynonyms(firstId, secondId))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['L’Immense and Le Vaste', 33, 45],
     ['The Nourisher and The Sustainer of All', 39, 63],
     ['Le Très-Haut and Le Très Grand', 36, 37],
@@ -58,7 +58,7 @@ describe('areNearSynonyms', () => {
     expect(areNearSynonyms(firstId, secondId)).toBe(true);
   });
 
-  it('is symmetric', () => {
+  test('is symmetric', () => {
     const asymmetricPairs = listPairs(NAME_IDS).filter(
       ([firstId, secondId]) =>
         areNearSynonyms(firstId, secondId) !== areNearSynonyms(secondId, firstId),
@@ -67,7 +67,7 @@ describe('areNearSynonyms', () => {
     expect(asymmetricPairs).toEqual([]);
   });
 
-  it('is not transitive', () => {
+  test('is not transitive', () => {
     expect([areNearSynonyms(4, 5), areNearSynonyms(5, 6), areNearSynonyms(4, 6)]).toEqual([
       true,
       true,
@@ -75,19 +75,19 @@ describe('areNearSynonyms', () => {
     ]);
   });
 
-  it('does not relate a name to itself', () => {
+  test('does not relate a name to itself', () => {
     expect(NAME_IDS.filter((id) => areNearSynonyms(id, id))).toEqual([]);
   });
 
-  it('does not relate opposites', () => {
+  test('does not relate opposites', () => {
     expect(areNearSynonyms(73, 74)).toBe(false);
   });
 
-  it('returns false for an unknown id', () => {
+  test('returns false for an unknown id', () => {
     expect(areNearSynonyms(0, 1)).toBe(false);
   });
 
-  it('leaves every name at least 75 possible distractors', () => {
+  test('leaves every name at least 75 possible distractors', () => {
     const countDistractors = (id) =>
       NAME_IDS.filter((otherId) => otherId !== id && !areNearSynonyms(id, otherId)).length;
 

@@ -10,27 +10,24 @@ import {
   NAMES,
 } from '@/content/names';
 import { LANGUAGES } from '@/content/types';
+import { findNameIds } from '@test/support/nameQueries';
 
 const INVALID_IDS = [0, 100, -1, 1.5, NaN, Infinity];
-
-function findNameIds(predicate) {
-  return NAMES.filter(predicate).map((name) => name.id);
-}
 
 function stripDiacritics(text) {
   return text.replace(/\p{M}/gu, '');
 }
 
 describe('the list', () => {
-  it('numbers the names from 1 to 99', () => {
+  test('numbers the names from 1 to 99', () => {
     expect(NAME_IDS).toEqual(Array.from({ length: 99 }, (_, index) => index + 1));
   });
 
-  it('counts 99 names', () => {
+  test('counts 99 names', () => {
     expect(NAME_COUNT).toBe(99);
   });
 
-  it.each([
+  test.each([
     [1, 'الرحمن'],
     [67, 'الأحد'],
     [84, 'مالك الملك'],
@@ -39,12 +36,12 @@ describe('the list', () => {
     expect(getName(id).arabicPlain).toBe(arabicPlain);
   });
 
-  it('does not count "Allah" among the 99', () => {
+  test('does not count "Allah" among the 99', () => {
     expect(findNameIds((name) => name.arabicPlain === 'الله')).toEqual([]);
   });
 
   // An editor can reorder Arabic marks with no visible difference. Update after a deliberate edit.
-  it('keeps the vowelled Arabic byte for byte', () => {
+  test('keeps the vowelled Arabic byte for byte', () => {
     const digest = createHash('sha256')
       .update(NAMES.map((name) => name.arabic).join('\n'))
       .digest('hex');
@@ -52,21 +49,21 @@ describe('the list', () => {
     expect(digest).toBe('6bc7fd722b85e4c8e91775e9f70c10905e3af371238148da7cefc4072a62efc2');
   });
 
-  it('leaves no text field empty', () => {
+  test('leaves no text field empty', () => {
     expect(findNameIds((name) => Object.values(name).includes(''))).toEqual([]);
   });
 
-  it('has no stray whitespace in a text field', () => {
+  test('has no stray whitespace in a text field', () => {
     const hasStrayWhitespace = (value) => typeof value === 'string' && /^\s|\s$|\s{2}/.test(value);
 
     expect(findNameIds((name) => Object.values(name).some(hasStrayWhitespace))).toEqual([]);
   });
 
-  it('derives arabicPlain by removing every diacritic', () => {
+  test('derives arabicPlain by removing every diacritic', () => {
     expect(findNameIds((name) => name.arabicPlain !== stripDiacritics(name.arabic))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [1, '001.mp3'],
     [42, '042.mp3'],
   ])('names the audio file of id %i %s', (id, audioFile) => {
@@ -75,11 +72,11 @@ describe('the list', () => {
 });
 
 describe('phonetic forms', () => {
-  it('are all distinct', () => {
+  test('are all distinct', () => {
     expect(new Set(NAMES.map((name) => name.phonetic)).size).toBe(99);
   });
 
-  it.each([
+  test.each([
     [1, 'Ar-Rahmân'],
     [4, 'Al-Qouddoûs'],
     [6, 'Al-Mou’min'],
@@ -93,49 +90,49 @@ describe('phonetic forms', () => {
     expect(getName(id).phonetic).toBe(phonetic);
   });
 
-  it('use only the characters of the convention', () => {
+  test('use only the characters of the convention', () => {
     expect(findNameIds((name) => !/^[a-zâîû‘’ -]+$/i.test(name.phonetic))).toEqual([]);
   });
 
-  it('write "ou" and "ch", never "u" or "sh"', () => {
+  test('write "ou" and "ch", never "u" or "sh"', () => {
     expect(findNameIds((name) => /(?<!o)[uû]|sh/i.test(name.phonetic))).toEqual([]);
   });
 
-  it('write ‘ exactly where the Arabic has an ayn', () => {
+  test('write ‘ exactly where the Arabic has an ayn', () => {
     expect(findNameIds((name) => name.phonetic.includes('‘'))).toEqual(
       findNameIds((name) => name.arabicPlain.includes('ع')),
     );
   });
 
-  it('write ’ exactly where the Arabic has a non-initial hamza', () => {
+  test('write ’ exactly where the Arabic has a non-initial hamza', () => {
     expect(findNameIds((name) => name.phonetic.includes('’'))).toEqual(
       findNameIds((name) => /[ءؤئ]/.test(name.arabicPlain)),
     );
   });
 
-  it('assimilate the article exactly before a sun letter', () => {
+  test('assimilate the article exactly before a sun letter', () => {
     expect(findNameIds((name) => /^A(\w+)-\1/i.test(name.phonetic))).toEqual(
       findNameIds((name) => /^ال[تثدذرزسشصضطظلن]/.test(name.arabicPlain)),
     );
   });
 
-  it('have no final case ending', () => {
+  test('have no final case ending', () => {
     expect(findNameIds((name) => /(ou|a|i)$/.test(name.phonetic))).toEqual([]);
   });
 });
 
 describe.each(LANGUAGES)('translations in %s', (language) => {
-  it('have at most 32 characters', () => {
+  test('have at most 32 characters', () => {
     expect(findNameIds((name) => getTranslation(name, language).length > 32)).toEqual([]);
   });
 
-  it('mostly have fewer than 24 characters', () => {
+  test('mostly have fewer than 24 characters', () => {
     expect(
       findNameIds((name) => getTranslation(name, language).length < 24).length,
     ).toBeGreaterThan(75);
   });
 
-  it('have no word too long for a pair card', () => {
+  test('have no word too long for a pair card', () => {
     const isTooLong = (word) => word.length > 'Miséricordieux'.length;
 
     expect(
@@ -143,20 +140,20 @@ describe.each(LANGUAGES)('translations in %s', (language) => {
     ).toEqual([]);
   });
 
-  it('are all distinct', () => {
+  test('are all distinct', () => {
     expect(new Set(NAMES.map((name) => getTranslation(name, language))).size).toBe(99);
   });
 });
 
 describe('Arabic glosses', () => {
-  it('do not contain their own name, with or without the article', () => {
+  test('do not contain their own name, with or without the article', () => {
     const containsOwnName = (name) =>
       stripDiacritics(name.translationAr).includes(name.arabicPlain.replace(/^ال/, ''));
 
     expect(findNameIds(containsOwnName)).toEqual([]);
   });
 
-  it('do not use another of the 99 names as a word', () => {
+  test('do not use another of the 99 names as a word', () => {
     const plainNames = new Set(NAMES.map((name) => name.arabicPlain));
     const containsAnyName = (name) =>
       stripDiacritics(name.translationAr)
@@ -168,19 +165,19 @@ describe('Arabic glosses', () => {
 });
 
 describe.each(LANGUAGES)('meanings in %s', (language) => {
-  it('have one to three complete sentences', () => {
+  test('have one to three complete sentences', () => {
     expect(findNameIds((name) => !/^([^.]+\.){1,3}$/.test(getMeaning(name, language)))).toEqual([]);
   });
 
-  it('fit the back of a flashcard', () => {
+  test('fit the back of a flashcard', () => {
     expect(findNameIds((name) => getMeaning(name, language).length > 230)).toEqual([]);
   });
 
-  it('are all distinct', () => {
+  test('are all distinct', () => {
     expect(new Set(NAMES.map((name) => getMeaning(name, language))).size).toBe(99);
   });
 
-  it('never say that a name is absent from the Quran', () => {
+  test('never say that a name is absent from the Quran', () => {
     expect(findNameIds((name) => /Coran|Qur’?an|القرآن/.test(getMeaning(name, language)))).toEqual(
       [],
     );
@@ -188,7 +185,7 @@ describe.each(LANGUAGES)('meanings in %s', (language) => {
 });
 
 describe.each(['fr', 'en'])('cross-references in %s meanings', (language) => {
-  it('spell each name as the list does', () => {
+  test('spell each name as the list does', () => {
     const knownForms = new Set([...NAMES.map((name) => name.phonetic), 'Al-Mou‘tî']);
     const citedForms = NAMES.flatMap(
       (name) => getMeaning(name, language).match(/\bA(ch|[dlnrstz])-[\p{L}‘’]+/gu) ?? [],
@@ -199,21 +196,21 @@ describe.each(['fr', 'en'])('cross-references in %s meanings', (language) => {
 });
 
 describe('getName', () => {
-  it('returns the name with the given id', () => {
+  test('returns the name with the given id', () => {
     expect(NAME_IDS.map((id) => getName(id).id)).toEqual(NAME_IDS);
   });
 
-  it.each(INVALID_IDS)('throws a RangeError for %p', (id) => {
+  test.each(INVALID_IDS)('throws a RangeError for %p', (id) => {
     expect(() => getName(id)).toThrow(RangeError);
   });
 });
 
 describe('isNameId', () => {
-  it('accepts every id', () => {
+  test('accepts every id', () => {
     expect(NAME_IDS.every(isNameId)).toBe(true);
   });
 
-  it.each([...INVALID_IDS, '1', null, undefined, {}])('rejects %p', (value) => {
+  test.each([...INVALID_IDS, '1', null, undefined, {}])('rejects %p', (value) => {
     expect(isNameId(value)).toBe(false);
   });
 });
@@ -225,11 +222,11 @@ describe.each([
 ])('with language %s', (language, translationField, meaningField) => {
   const name = getName(1);
 
-  it(`getTranslation returns ${translationField}`, () => {
+  test(`getTranslation returns ${translationField}`, () => {
     expect(getTranslation(name, language)).toBe(name[translationField]);
   });
 
-  it(`getMeaning returns ${meaningField}`, () => {
+  test(`getMeaning returns ${meaningField}`, () => {
     expect(getMeaning(name, language)).toBe(name[meaningField]);
   });
 });

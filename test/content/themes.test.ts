@@ -3,7 +3,7 @@ import { getTheme, THEMES } from '@/content/themes';
 import { THEME_IDS } from '@/content/types';
 
 describe('THEMES', () => {
-  it('lists the nine themes in display order', () => {
+  test('lists the nine themes in display order', () => {
     expect(THEMES.map((theme) => theme.titleFr)).toEqual([
       'Miséricorde',
       'Puissance',
@@ -17,11 +17,11 @@ describe('THEMES', () => {
     ]);
   });
 
-  it('numbers the themes from 1', () => {
+  test('numbers the themes from 1', () => {
     expect(THEMES.map((theme) => theme.order)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9]);
   });
 
-  it('gives every name one or two distinct themes', () => {
+  test('gives every name one or two distinct themes', () => {
     const invalidNames = NAMES.filter(
       ({ themeIds }) =>
         ![1, 2].includes(themeIds.length) || new Set(themeIds).size !== themeIds.length,
@@ -32,11 +32,11 @@ describe('THEMES', () => {
 });
 
 describe.each(THEMES)('theme $id', (theme) => {
-  it('has at least five names', () => {
+  test('has at least five names', () => {
     expect(theme.nameIds.length).toBeGreaterThanOrEqual(5);
   });
 
-  it('lists exactly the names that refer to it, in id order', () => {
+  test('lists exactly the names that refer to it, in id order', () => {
     const expectedIds = NAMES.filter((name) => name.themeIds.includes(theme.id)).map(
       (name) => name.id,
     );
@@ -44,17 +44,17 @@ describe.each(THEMES)('theme $id', (theme) => {
     expect(theme.nameIds).toEqual(expectedIds);
   });
 
-  it('has a description of one or two sentences', () => {
+  test('has a description of one or two sentences', () => {
     expect(theme.descriptionFr).toMatch(/^([^.]+\.){1,2}$/);
   });
 });
 
 describe('getTheme', () => {
-  it('returns the theme with the given id', () => {
+  test('returns the theme with the given id', () => {
     expect(THEME_IDS.map((id) => getTheme(id))).toEqual(THEMES);
   });
 
-  it('throws a RangeError for an unknown id', () => {
+  test('throws a RangeError for an unknown id', () => {
     expect(() => getTheme('unknown')).toThrow(RangeError);
   });
 });

@@ -13,23 +13,23 @@ const ARABIC_TEXTS = [
 ];
 
 describe('typography', () => {
-  it('uses no straight quote or apostrophe', () => {
+  test('uses no straight quote or apostrophe', () => {
     expect([...FRENCH_TEXTS, ...ENGLISH_TEXTS].filter((text) => /['"]/.test(text))).toEqual([]);
   });
 
-  it('puts a no-break space before French double punctuation', () => {
+  test('puts a no-break space before French double punctuation', () => {
     expect(FRENCH_TEXTS.filter((text) => /(?<!\u00A0)[:;?!]/.test(text))).toEqual([]);
   });
 
-  it('puts no-break spaces inside French guillemets', () => {
+  test('puts no-break spaces inside French guillemets', () => {
     expect(FRENCH_TEXTS.filter((text) => /«(?!\u00A0)|(?<!\u00A0)»/.test(text))).toEqual([]);
   });
 
-  it('capitalises English masculine pronouns, which refer only to God', () => {
+  test('capitalises English masculine pronouns, which refer only to God', () => {
     expect(ENGLISH_TEXTS.filter((text) => /\b(he|him|his|himself)\b/.test(text))).toEqual([]);
   });
 
-  it('keeps Latin letters and commas out of Arabic text', () => {
+  test('keeps Latin letters and commas out of Arabic text', () => {
     expect(ARABIC_TEXTS.filter((text) => /[^\u0600-\u06FF .:]/.test(text))).toEqual([]);
   });
 });

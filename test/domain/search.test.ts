@@ -1,8 +1,6 @@
 import { NAMES } from '@/content/names';
 import { searchNames } from '@/domain/search';
-
-const searchIds = (query) => searchNames(query).map((name) => name.id);
-const getPrefixes = (text) => [...text].map((_, index) => text.slice(0, index + 1));
+import { getPrefixes, searchIds } from '@test/support/nameQueries';
 
 /** Declares one test per query, each expecting its id as the first result. */
 function testFirstResults(expectedIdByQuery) {

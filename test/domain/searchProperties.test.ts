@@ -2,9 +2,8 @@ import fc from 'fast-check';
 
 import { NAMES } from '@/content/names';
 import { searchNames } from '@/domain/search';
+import { getPrefixes, searchIds } from '@test/support/nameQueries';
 
-const searchIds = (query) => searchNames(query).map((name) => name.id);
-const getPrefixes = (text) => [...text].map((_, index) => text.slice(0, index + 1));
 const removeAccents = (text) => text.normalize('NFD').replace(/\p{M}/gu, '');
 
 describe.each([

@@ -56,7 +56,7 @@ function getMergedPermissions({ manifest }) {
 }
 
 describe('identity', () => {
-  it("has the app's name, the package's version and one identifier", () => {
+  test("has the app's name, the package's version and one identifier", () => {
     expect(release.infoPlist).toMatchObject({
       CFBundleDisplayName: 'Ihsâ',
       CFBundleShortVersionString: version,
@@ -64,23 +64,23 @@ describe('identity', () => {
     expect(release.config.android.package).toBe(release.config.ios.bundleIdentifier);
   });
 
-  it('is in portrait on phones', () => {
+  test('is in portrait on phones', () => {
     expect(application.activity[0].$['android:screenOrientation']).toBe('portrait');
     expect(release.infoPlist.UISupportedInterfaceOrientations.join()).not.toMatch(/Landscape/);
   });
 
-  it('declares French as its only language', () => {
+  test('declares French as its only language', () => {
     expect(release.infoPlist).toMatchObject({
       CFBundleDevelopmentRegion: 'fr',
       CFBundleLocalizations: ['fr'],
     });
   });
 
-  it("follows the system's colour scheme", () => {
+  test("follows the system's colour scheme", () => {
     expect(release.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   });
 
-  it('refers only to images that exist', () => {
+  test('refers only to images that exist', () => {
     const imagePaths = getMatches([JSON.stringify(release.config)], /"(\.\/assets\/[^"]+)"/g);
     expect(imagePaths).not.toEqual([]);
     expect(imagePaths.filter((file) => !existsSync(path.join(PROJECT_ROOT, file)))).toEqual([]);
@@ -88,7 +88,7 @@ describe('identity', () => {
 });
 
 describe('Android release', () => {
-  it('has no microphone, storage, overlay or INTERNET permission, libraries included', () => {
+  test('has no microphone, storage, overlay or INTERNET permission, libraries included', () => {
     expect(getMergedPermissions(release)).toEqual([
       'android.permission.FOREGROUND_SERVICE',
       'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
@@ -99,16 +99,16 @@ describe('Android release', () => {
     ]);
   });
 
-  it('declares the media playback service and no other', () => {
+  test('declares the media playback service and no other', () => {
     const types = application.service.map(({ $ }) => $['android:foregroundServiceType']);
     expect(types).toEqual(['mediaPlayback']);
   });
 
-  it('turns cloud backup off', () => {
+  test('turns cloud backup off', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
 
-  it('turns RTL mirroring off', () => {
+  test('turns RTL mirroring off', () => {
     expect(application.$['android:supportsRtl']).toBe('false');
   });
 });
@@ -116,25 +116,25 @@ describe('Android release', () => {
 describe('iOS release', () => {
   const { privacyManifests } = release.config.ios;
 
-  it('asks for no protected resource, such as the microphone', () => {
+  test('asks for no protected resource, such as the microphone', () => {
     expect(Object.keys(release.infoPlist).filter((key) => /UsageDescription/.test(key))).toEqual(
       [],
     );
   });
 
-  it('has no entitlement, so no push', () => {
+  test('has no entitlement, so no push', () => {
     expect(release.entitlements).toEqual({});
   });
 
-  it('runs in the background for audio only', () => {
+  test('runs in the background for audio only', () => {
     expect(release.infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
 
-  it('turns RTL mirroring off', () => {
+  test('turns RTL mirroring off', () => {
     expect(release.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
   });
 
-  it('declares no collection and no tracking', () => {
+  test('declares no collection and no tracking', () => {
     expect(privacyManifests).toMatchObject({
       NSPrivacyCollectedDataTypes: [],
       NSPrivacyTracking: false,
@@ -142,7 +142,7 @@ describe('iOS release', () => {
     });
   });
 
-  it("declares the same API reasons as its libraries' privacy manifests", () => {
+  test("declares the same API reasons as its libraries' privacy manifests", () => {
     const reasons = privacyManifests.NSPrivacyAccessedAPITypes.flatMap(
       (type) => type.NSPrivacyAccessedAPITypeReasons,
     );
@@ -152,12 +152,12 @@ describe('iOS release', () => {
 });
 
 describe('build profiles', () => {
-  it('lets a development build reach Metro', () => {
+  test('lets a development build reach Metro', () => {
     const development = introspectConfig(easConfig.build.development.env);
     expect(getMergedPermissions(development)).toContain(INTERNET);
   });
 
-  it.each(['preview', 'production'])('builds %s with the release configuration', (profile) => {
+  test.each(['preview', 'production'])('builds %s with the release configuration', (profile) => {
     expect(easConfig.build[profile].env?.APP_VARIANT).toBeUndefined();
   });
 });

@@ -1,4 +1,4 @@
-import { getViolations } from '../../scripts/release-checks';
+import { getViolations } from '../../scripts/releaseChecks';
 
 const VALID_SUMMARY = {
   platform: 'android',
@@ -7,11 +7,11 @@ const VALID_SUMMARY = {
   sources: ['/index.ts', '/src/App.tsx', '/node_modules/library/dev/index.js'],
 };
 
-it("accepts an export at its size limits, with a library's own dev directory", () => {
+test("accepts an export at its size limits, with a library's own dev directory", () => {
   expect(getViolations(VALID_SUMMARY)).toEqual([]);
 });
 
-it.each(['/dev/index.tsx', '/test/fakes/fake.ts', '/e2e/flow.ts'])(
+test.each(['/dev/index.tsx', '/test/fakes/fake.ts', '/e2e/flow.ts'])(
   'rejects a bundle that contains %s',
   (source) => {
     expect(getViolations({ ...VALID_SUMMARY, sources: ['/index.ts', source] })).toEqual([
@@ -20,7 +20,7 @@ it.each(['/dev/index.tsx', '/test/fakes/fake.ts', '/e2e/flow.ts'])(
   },
 );
 
-it.each([
+test.each([
   ['Android bytecode over 5 MB', { bytecodeBytes: 5_000_001 }],
   ['an export over 9 MB', { platform: 'ios', exportBytes: 9_000_001 }],
   ['an export without bytecode', { bytecodeBytes: 0 }],

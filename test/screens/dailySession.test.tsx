@@ -7,7 +7,7 @@ import {
   buildReviewEntry,
   indexByNameId,
 } from '@test/builders';
-import { press, pressOnSummary } from '@test/support/actions';
+import { pressControl, pressOnSummary } from '@test/support/actions';
 import { answerFlashcards, getFlashcardName } from '@test/support/drills';
 import { renderApp } from '@test/support/renderApp';
 
@@ -16,7 +16,7 @@ const CORRECT_ANSWERS = Array(3).fill('Je sais');
 
 async function renderLearn(records = {}) {
   const app = await renderApp({ records });
-  await press('Apprendre');
+  await pressControl('Apprendre');
   return app;
 }
 
@@ -28,7 +28,7 @@ function buildScheduledRecords(nameIds, dueDate) {
 }
 
 async function completeSession(...labels) {
-  await press('Commencer');
+  await pressControl('Commencer');
   await answerFlashcards(...labels);
   await pressOnSummary('Terminer');
 }
@@ -53,7 +53,7 @@ describe('the banner', () => {
     expect(screen.getByText('C’est fait pour aujourd’hui')).toBeOnTheScreen();
     expect(screen.getByText('Prochaine révision : demain')).toBeOnTheScreen();
 
-    await press('Apprendre 3 noms de plus');
+    await pressControl('Apprendre 3 noms de plus');
     expect(screen.getByText(getName(4).meaningFr)).toBeOnTheScreen();
   });
 
@@ -61,7 +61,7 @@ describe('the banner', () => {
     await renderLearn(buildScheduledRecords(NAME_IDS, '2027-02-01'));
     expect(screen.getByText('Rien à réviser aujourd’hui')).toBeOnTheScreen();
 
-    await press('Consolider 5 noms');
+    await pressControl('Consolider 5 noms');
     await answerFlashcards(...Array(5).fill('Je sais'));
 
     expect(screen.getByText('1 jour de suite')).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('the session', () => {
   test('a first-time name is presented with its sound and meaning before it is asked', async () => {
     const app = await renderLearn();
 
-    await press('Commencer');
+    await pressControl('Commencer');
 
     expect(screen.getByText(getName(1).meaningFr)).toBeOnTheScreen();
     expect(app.audioPlayer.getAudibleNameIds()).toEqual([1]);
@@ -91,14 +91,14 @@ describe('the session', () => {
   test('reviews come before new names', async () => {
     await renderLearn(buildScheduledRecords([40], '2027-01-11'));
 
-    await press('Commencer');
+    await pressControl('Commencer');
 
     expect(getFlashcardName().id).toBe(40);
   });
 
   test('a missed name returns at most twice', async () => {
     await renderLearn();
-    await press('Commencer');
+    await pressControl('Commencer');
     await answerFlashcards(...INTRODUCTIONS, 'À revoir', 'Je sais', 'Je sais');
 
     for (let index = 0; index < 2; index++) {

@@ -6,13 +6,13 @@ import { buildMasteredProgress, buildProgress, indexByNameId } from '@test/build
 import {
   advanceTime,
   ANIMATION_MS,
-  drag,
+  dragGesture,
   getOpenDialog,
   getRowIds,
-  press,
+  pressControl,
   pressInOrder,
   pressOnSummary,
-  swipe,
+  swipeGesture,
 } from '@test/support/actions';
 import {
   answerFlashcards,
@@ -48,7 +48,7 @@ describe('setup', () => {
     const summary = `${nameCount} noms dans la sélection · ${cardCount} cartes`;
     expect(screen.getByText(summary)).toBeOnTheScreen();
 
-    await press('Commencer');
+    await pressControl('Commencer');
     expect(screen.getByText(`1/${cardCount}`)).toBeOnTheScreen();
   });
 
@@ -68,7 +68,7 @@ describe('setup', () => {
   test('an empty source is explained and cannot start', async () => {
     await renderSetup({ progress: buildMasteredProgress(NAME_IDS) });
 
-    await press('Pas encore maîtrisés');
+    await pressControl('Pas encore maîtrisés');
 
     expect(screen.getByText(/^Vous maîtrisez les 99 noms/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Commencer')).toBeDisabled();
@@ -82,7 +82,7 @@ describe('session', () => {
 
     for (let index = 0; index < 10; index++) {
       if (index >= 7) missedIds.push(getFlashcardName().id);
-      await swipe('flashcard', index < 7 ? 'right' : 'left');
+      await swipeGesture('flashcard', index < 7 ? 'right' : 'left');
     }
     expect(screen.getByLabelText('7 connus')).toBeOnTheScreen();
     expect(screen.getByLabelText('3 à revoir')).toBeOnTheScreen();
@@ -116,7 +116,7 @@ describe('session', () => {
   test('a short drag is not an answer', async () => {
     const app = await renderSession();
 
-    await drag('flashcard', 0.1);
+    await dragGesture('flashcard', 0.1);
     await advanceTime(ANIMATION_MS);
 
     expect(screen.getByText('1/10')).toBeOnTheScreen();
@@ -124,9 +124,13 @@ describe('session', () => {
   });
 
   test.each([
-    ['a double tap', () => press('Je sais'), () => press('Je sais')],
-    ['a swipe, then a tap', () => drag('flashcard', 0.5), () => press('À revoir')],
-    ['a tap, then a swipe', () => press('Je sais'), () => drag('flashcard', -0.5)],
+    ['a double tap', () => pressControl('Je sais'), () => pressControl('Je sais')],
+    [
+      'a swipeGesture, then a tap',
+      () => dragGesture('flashcard', 0.5),
+      () => pressControl('À revoir'),
+    ],
+    ['a tap, then a swipe', () => pressControl('Je sais'), () => dragGesture('flashcard', -0.5)],
   ])('%s records one answer', async (_title, performFirstInput, performSecondInput) => {
     const app = await renderSession();
 
@@ -147,7 +151,7 @@ describe('session', () => {
     const name = getFlashcardName();
     await answerFlashcards('À revoir');
 
-    await press(UNDO);
+    await pressControl(UNDO);
 
     expect(getFlashcardName()).toBe(name);
     expect(screen.getByLabelText(UNDO)).toBeDisabled();
@@ -159,7 +163,7 @@ describe('session', () => {
     await renderSession([1, 2]);
     await answerFlashcards('À revoir');
 
-    await press(UNDO);
+    await pressControl(UNDO);
     await answerFlashcards('Je sais', 'Je sais');
 
     expect(screen.getByLabelText('2 connus')).toBeOnTheScreen();
@@ -210,7 +214,7 @@ describe('summary', () => {
     await renderSession([1, 1]);
     await answerFlashcards('Je sais');
 
-    await press('Terminer');
+    await pressControl('Terminer');
 
     expect(screen.getByText('Séance terminée')).toBeOnTheScreen();
   });
@@ -222,7 +226,7 @@ describe('summary', () => {
     await app.restart();
 
     expect(screen.getByText('série de 1 jour')).toBeOnTheScreen();
-    await press('Apprendre');
+    await pressControl('Apprendre');
     expect(screen.getByLabelText('Flashcards, 1 sur 2 · aujourd’hui')).toBeOnTheScreen();
   });
 });

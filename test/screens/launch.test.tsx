@@ -10,10 +10,10 @@ import {
   advanceTime,
   getRow,
   getRows,
-  press,
+  pressControl,
   pressInOrder,
   pressRow,
-  searchFor,
+  typeSearchQuery,
 } from '@test/support/actions';
 import { renderApp } from '@test/support/renderApp';
 
@@ -59,9 +59,9 @@ describe('storage problems', () => {
     await renderApp({ storage });
     expect(screen.getByText(title)).toBeOnTheScreen();
 
-    await press('J’ai compris');
+    await pressControl('J’ai compris');
     await pressRow(1);
-    await press('Marquer comme appris');
+    await pressControl('Marquer comme appris');
     expect(screen.getByText('Maîtrisé')).toBeOnTheScreen();
   });
 
@@ -70,7 +70,7 @@ describe('storage problems', () => {
     await pressRow(1);
     app.storage.failWrites();
 
-    await press('Marquer comme appris');
+    await pressControl('Marquer comme appris');
     expect(screen.getByText(/^Enregistrement impossible/)).toBeOnTheScreen();
 
     app.storage.stopFailing();
@@ -87,7 +87,7 @@ describe('the error boundary', () => {
     const searchSpy = jest.spyOn(search, 'searchNames').mockImplementation(() => {
       throw new Error('searchNames was set to fail');
     });
-    await searchFor('a');
+    await typeSearchQuery('a');
     searchSpy.mockRestore();
   }
 
@@ -97,7 +97,7 @@ describe('the error boundary', () => {
     await causeRenderError();
     expect(screen.getByText('Un problème est survenu')).toBeOnTheScreen();
 
-    await press('Réessayer');
+    await pressControl('Réessayer');
     expect(getRow(1)).toHaveAccessibleName(/, maîtrisé$/);
   });
 
@@ -107,7 +107,7 @@ describe('the error boundary', () => {
     await causeRenderError();
     await app.enterForeground();
 
-    await press('Réessayer');
+    await pressControl('Réessayer');
     await pressRow(1);
     await advanceTime(5000);
 

@@ -6,13 +6,14 @@ import { buildMasteredProgress, buildReviewEntry } from '@test/builders';
 import {
   advanceTime,
   ANIMATION_MS,
-  drag,
+  dragGesture,
+  getLastAnnouncement,
   getRow,
   openName,
-  press,
+  pressControl,
   pressInOrder,
   pressRow,
-  swipe,
+  swipeGesture,
 } from '@test/support/actions';
 import { answerQuiz, startQuiz } from '@test/support/drills';
 import { renderApp } from '@test/support/renderApp';
@@ -38,7 +39,7 @@ describe('content', () => {
     }
     expect(screen.getByText(`Sourate ${name.suraName} · ${name.verseRef}`)).toBeOnTheScreen();
 
-    await press(`Écouter ${name.phonetic}`);
+    await pressControl(`Écouter ${name.phonetic}`);
     expect(app.audioPlayer.getAudibleNameIds()).toEqual([1]);
   });
 
@@ -54,10 +55,26 @@ describe('content', () => {
     }
   });
 
+  test('a line cannot break between a word of the verse and its pause mark', async () => {
+    await renderDetail(28);
+
+    const verse = screen.getByText(getName(28).verseAr);
+
+    expect(verse).not.toHaveTextContent(/ [\u06d6-\u06dc]/, { normalizer: (text) => text });
+  });
+
+  test('a screen reader is told the name that the next button shows', async () => {
+    await renderDetail(1);
+
+    await pressControl('Nom suivant');
+
+    expect(getLastAnnouncement()).toBe('Ar-Rahîm');
+  });
+
   test('a theme chip opens the theme, whose rows open their own detail', async () => {
     await renderDetail(1);
 
-    await press('Miséricorde');
+    await pressControl('Miséricorde');
     await pressRow(2);
 
     expect(screen.getByText('2 / 99')).toBeOnTheScreen();
@@ -75,7 +92,7 @@ describe('paging', () => {
     async ({ nameId, direction, expectedId }) => {
       await renderDetail(nameId);
 
-      await swipe('name-pager', direction);
+      await swipeGesture('name-pager', direction);
 
       expect(screen.getByText(`${expectedId} / 99`)).toBeOnTheScreen();
       expect(screen.getByText(getName(expectedId).meaningFr)).toBeOnTheScreen();
@@ -85,7 +102,7 @@ describe('paging', () => {
   test('a short drag keeps the name', async () => {
     await renderDetail(5);
 
-    await drag('name-pager', -0.1);
+    await dragGesture('name-pager', -0.1);
     await advanceTime(ANIMATION_MS);
 
     expect(screen.getByText('5 / 99')).toBeOnTheScreen();
@@ -94,9 +111,9 @@ describe('paging', () => {
   test('a swipe that interrupts the previous transition counts too', async () => {
     await renderDetail(5);
 
-    await drag('name-pager', -0.5);
+    await dragGesture('name-pager', -0.5);
     await advanceTime(150);
-    await swipe('name-pager', 'left');
+    await swipeGesture('name-pager', 'left');
 
     expect(screen.getByText('7 / 99')).toBeOnTheScreen();
   });
@@ -107,7 +124,7 @@ describe('paging', () => {
   ])('the button $label stops at $limitId', async ({ label, nameId, limitId }) => {
     await renderDetail(nameId);
 
-    await press(label);
+    await pressControl(label);
 
     expect(screen.getByText(`${limitId} / 99`)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toBeDisabled();
@@ -118,10 +135,10 @@ describe('mastery', () => {
   test('marking a name as learnt masters it, in the list too', async () => {
     await renderDetail(5);
 
-    await press('Marquer comme appris');
+    await pressControl('Marquer comme appris');
     expect(screen.getByText('Maîtrisé')).toBeOnTheScreen();
 
-    await press('Retour');
+    await pressControl('Retour');
     expect(getRow(5)).toHaveAccessibleName(/, maîtrisé$/);
   });
 
@@ -132,7 +149,7 @@ describe('mastery', () => {
     });
     expect(screen.getByText('Révision : 20 janv.')).toBeOnTheScreen();
 
-    await press('Marquer comme à revoir');
+    await pressControl('Marquer comme à revoir');
 
     expect(screen.getByText('En cours · 0/3')).toBeOnTheScreen();
     expect(screen.getByText('Révision : aujourd’hui')).toBeOnTheScreen();
@@ -182,7 +199,7 @@ describe('reading time', () => {
     const app = await renderDetail(5);
     await advanceTime(4000);
 
-    await swipe('name-pager', 'left');
+    await swipeGesture('name-pager', 'left');
     await advanceTime(4000);
     expect(app.getStoredRecord('progress')).toEqual({});
 
@@ -193,7 +210,7 @@ describe('reading time', () => {
   test('time behind another screen does not count', async () => {
     const app = await renderDetail(1);
 
-    await press('Miséricorde');
+    await pressControl('Miséricorde');
     await advanceTime(10_000);
 
     expect(app.getStoredRecord('activity')).toEqual([]);

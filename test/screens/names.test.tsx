@@ -9,9 +9,9 @@ import {
   getRowIds,
   getRows,
   mountAllRows,
-  press,
+  pressControl,
   pressInOrder,
-  searchFor,
+  typeSearchQuery,
   trackRenders,
 } from '@test/support/actions';
 import { getFlashcardName, getQuizQuestion } from '@test/support/drills';
@@ -25,7 +25,7 @@ describe('the Names tab', () => {
     await mountAllRows();
     expect(getRowIds()).toEqual(NAME_IDS);
 
-    await press('Progrès');
+    await pressControl('Progrès');
     expect(screen.getByText('0/99')).toBeOnTheScreen();
     expect(screen.getByText('0 jour de suite')).toBeOnTheScreen();
     expect(screen.getByText('Commencez votre premier apprentissage')).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('the Names tab', () => {
     await renderApp();
     const getRenderedLabels = trackRenders(getRows());
 
-    await press(`Écouter ${getName(3).phonetic}`);
+    await pressControl(`Écouter ${getName(3).phonetic}`);
 
     expect(getRenderedLabels()).toEqual([expect.stringMatching(/^3\. .*, en cours$/)]);
   });
@@ -56,19 +56,19 @@ describe('search', () => {
   test('acceptance check 2: "rahman" finds its name only, and "zzz" finds none', async () => {
     await renderApp();
 
-    await searchFor('rahman');
+    await typeSearchQuery('rahman');
     expect(getRowIds()).toEqual([1]);
 
-    await searchFor('zzz');
+    await typeSearchQuery('zzz');
     expect(getRowIds()).toEqual([]);
     expect(screen.getByText('Aucun nom trouvé')).toBeOnTheScreen();
   });
 
   test.each(['Effacer la recherche', 'Vider le champ'])('"%s" restores the list', async (label) => {
     await renderApp();
-    await searchFor('zzz');
+    await typeSearchQuery('zzz');
 
-    await press(label);
+    await pressControl(label);
 
     expect(screen.getByLabelText('Rechercher un nom')).toHaveDisplayValue('');
     expect(getRowIds().slice(0, 3)).toEqual([1, 2, 3]);
@@ -76,9 +76,9 @@ describe('search', () => {
 
   test('the Thèmes view keeps only the sections with a match, and counts the matches', async () => {
     await renderApp();
-    await press('Thèmes');
+    await pressControl('Thèmes');
 
-    await searchFor('rahman');
+    await typeSearchQuery('rahman');
 
     expect(screen.getAllByLabelText(/, \d+ noms?$/).map(getLabel)).toEqual(
       getName(1).themeIds.map((themeId) => `${getTheme(themeId).titleFr}, 1 nom`),
@@ -88,11 +88,11 @@ describe('search', () => {
 
   test('a keystroke re-renders no row that stays', async () => {
     await renderApp();
-    await searchFor('ra');
+    await typeSearchQuery('ra');
     const rows = [getRow(1), getRow(2)];
     const getRenderedLabels = trackRenders(rows);
 
-    await searchFor('rah');
+    await typeSearchQuery('rah');
 
     expect(getRows()).toEqual(expect.arrayContaining(rows));
     expect(getRenderedLabels()).toEqual([]);

@@ -6,7 +6,7 @@ import {
   advanceTime,
   getLastAnnouncement,
   getRowIds,
-  press,
+  pressControl,
   pressOnSummary,
   trackRenders,
 } from '@test/support/actions';
@@ -82,7 +82,7 @@ describe('a game', () => {
     await flipCards(pairs[0].cards[0], pairs[1].cards[0]);
 
     await app.pressAndroidBack();
-    await press('Quitter');
+    await pressControl('Quitter');
     await advanceTime(2000);
 
     expect(screen.getByLabelText('Paires, À découvrir')).toBeOnTheScreen();
@@ -149,7 +149,7 @@ describe('the end screen', () => {
     expect(screen.getByLabelText('0:12 de jeu')).toBeOnTheScreen();
 
     await app.restart();
-    await press('Progrès');
+    await pressControl('Progrès');
     expect(screen.getByLabelText('4 paires, Record : 4 coups · 0:12')).toBeOnTheScreen();
     expect(screen.getByText('1 jour de suite')).toBeOnTheScreen();
   });

@@ -3,13 +3,13 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { getName, NAME_IDS } from '@/content/names';
 import { INITIAL_RECORDS } from '@/domain/records';
-import { advanceTime, openName, press, pressInOrder } from '@test/support/actions';
+import { advanceTime, openName, pressControl, pressInOrder } from '@test/support/actions';
 import { renderApp } from '@test/support/renderApp';
 
 async function renderPlayer(nameId = 1) {
   const settings = { ...INITIAL_RECORDS.settings, lastIndex: nameId - 1 };
   const app = await renderApp({ records: { settings } });
-  await press('Écoute continue');
+  await pressControl('Écoute continue');
   return app;
 }
 
@@ -25,7 +25,7 @@ describe('the Player', () => {
   test('acceptance check 11: locked, it plays the 99 names in order, then stops', async () => {
     const app = await renderPlayer();
     const heardIds = [];
-    await press('Lecture');
+    await pressControl('Lecture');
 
     await app.enterBackground();
     for (let index = 0; index < 99; index++) {
@@ -42,10 +42,10 @@ describe('the Player', () => {
 
   test('after the last name, play starts again from 1', async () => {
     const app = await renderPlayer(99);
-    await press('Lecture');
+    await pressControl('Lecture');
     await finishName(app);
 
-    await press('Lecture');
+    await pressControl('Lecture');
 
     expect(screen.getByText('1/99')).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe('the Player', () => {
     await pressInOrder('Nom suivant', 'Nom suivant', 'Nom précédent');
 
     await app.restart();
-    await press('Écoute continue');
+    await pressControl('Écoute continue');
 
     const { arabic, phonetic, translationFr } = getName(2);
     for (const text of [arabic, phonetic, translationFr, '2/99']) {
@@ -96,7 +96,7 @@ describe('the Player', () => {
 
   test('losing audio focus shows the paused state', async () => {
     const app = await renderPlayer();
-    await press('Lecture');
+    await pressControl('Lecture');
 
     await act(async () => app.audioPlayer.takeAudioFocus());
 
@@ -107,11 +107,11 @@ describe('the Player', () => {
     await renderPlayer();
     expect(activateKeepAwakeAsync).not.toHaveBeenCalled();
 
-    await press('Lecture');
+    await pressControl('Lecture');
     expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
     expect(deactivateKeepAwake).not.toHaveBeenCalled();
 
-    await press(label);
+    await pressControl(label);
     expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.lastCall[0]);
   });
 });
@@ -122,7 +122,7 @@ describe('the mini player', () => {
     await pressInOrder('Lecture', 'Réduire');
 
     await finishName(app);
-    await press(`Ouvrir le lecteur, ${getName(2).phonetic}`);
+    await pressControl(`Ouvrir le lecteur, ${getName(2).phonetic}`);
 
     expect(screen.getByText('2/99')).toBeOnTheScreen();
   });
@@ -143,7 +143,7 @@ describe('a single clip', () => {
   test('its button shows the playing state until it ends', async () => {
     const app = await renderApp();
 
-    await press(getPlayLabel(3));
+    await pressControl(getPlayLabel(3));
     expect(screen.getByLabelText(`Arrêter ${getName(3).phonetic}`)).toBeOnTheScreen();
 
     await act(async () => app.audioPlayer.finishClip());
@@ -166,7 +166,7 @@ describe('failures', () => {
     const app = await renderApp();
     app.audioPlayer.failNames([3]);
 
-    await press(getPlayLabel(3));
+    await pressControl(getPlayLabel(3));
     expect(screen.getByText('Audio indisponible')).toBeOnTheScreen();
 
     await advanceTime(5000);
@@ -177,7 +177,7 @@ describe('failures', () => {
     const app = await renderPlayer();
     app.audioPlayer.failNames([1]);
 
-    await press('Lecture');
+    await pressControl('Lecture');
 
     expect(screen.getByText('Audio indisponible')).toBeOnTheScreen();
     expect(app.audioPlayer.getAudibleNameIds()).toEqual([2]);

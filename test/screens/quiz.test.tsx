@@ -7,7 +7,7 @@ import {
   getLabel,
   getLastAnnouncement,
   getRowIds,
-  press,
+  pressControl,
   pressOnSummary,
   pressRow,
 } from '@test/support/actions';
@@ -25,7 +25,7 @@ async function completeQuiz(isCorrect) {
   await startQuiz([5, 5]);
   await answerQuiz(isCorrect);
   await pressOnSummary('Terminer');
-  await press('Progrès');
+  await pressControl('Progrès');
 }
 
 describe('records', () => {
@@ -40,7 +40,7 @@ describe('records', () => {
 
     await completeQuiz(false);
     expect(screen.getByLabelText('Maîtrisés, 0')).toBeOnTheScreen();
-    await press('En cours, 1');
+    await pressControl('En cours, 1');
     expect(getRowIds()).toEqual([5]);
   });
 
@@ -56,7 +56,7 @@ describe('records', () => {
     expect(screen.getByLabelText('Score : 8 sur 10, 80 %')).toBeOnTheScreen();
 
     await app.restart();
-    await press('Progrès');
+    await pressControl('Progrès');
     expect(screen.getByLabelText('Quiz, aujourd’hui, 8 sur 10')).toBeOnTheScreen();
   });
 
@@ -77,7 +77,7 @@ describe('records', () => {
     const [name] = await answerQuiz(true);
 
     await app.pressAndroidBack();
-    await press('Quitter');
+    await pressControl('Quitter');
 
     expect(screen.getByLabelText('Quiz, À découvrir')).toBeOnTheScreen();
     expect(app.getStoredRecord('progress')[name.id].correctStreak).toBe(1);
@@ -89,7 +89,7 @@ describe('a question', () => {
   test('it cannot be skipped', async () => {
     await renderQuiz(undefined, '20');
 
-    await press('Suivant');
+    await pressControl('Suivant');
 
     expect(screen.getByText('1/20')).toBeOnTheScreen();
   });

@@ -6,11 +6,11 @@ import { createSeededRandom } from '@test/builders';
 import {
   advanceTime,
   ANIMATION_MS,
-  drag,
+  dragGesture,
   getLabel,
   getOpenDialog,
   isReminderOn,
-  press,
+  pressControl,
   setReminderOn,
 } from '@test/support/actions';
 import { renderApp } from '@test/support/renderApp';
@@ -37,7 +37,7 @@ function isEnabledControl({ props }) {
 }
 
 function isTab({ props }) {
-  return props.role === 'tab';
+  return props.accessibilityState?.selected !== undefined;
 }
 
 /** Uniform presses alone would rarely take a drill to its end. */
@@ -73,8 +73,9 @@ function createRandomUser(app, getRandomNumber) {
   async function swipeContent() {
     const labels = getReachableElements().map(getLabel);
     const widthRatio = pickItem([-0.5, -0.1, 0.5]);
-    if (labels.includes('Je sais')) await drag('flashcard', widthRatio);
-    else if (labels.some((label) => /^Marquer /.test(label))) await drag('name-pager', widthRatio);
+    if (labels.includes('Je sais')) await dragGesture('flashcard', widthRatio);
+    else if (labels.some((label) => /^Marquer /.test(label)))
+      await dragGesture('name-pager', widthRatio);
     else await pressControl();
   }
 
@@ -115,7 +116,7 @@ describe('2,000 random user actions, with restarts and date changes', () => {
   test.each(SEEDS)('seed %i causes no error and keeps the records valid', async (seed) => {
     const app = await renderApp();
     const performRandomAction = createRandomUser(app, createSeededRandom(seed));
-    await press('Apprendre');
+    await pressControl('Apprendre');
 
     for (let index = 0; index < ACTIONS_PER_SEED; index++) {
       await performRandomAction();

@@ -6,7 +6,7 @@ import {
   isReminderOn,
   openName,
   pickTime,
-  press,
+  pressControl,
   pressInOrder,
   pressRow,
   setReminderOn,
@@ -18,7 +18,7 @@ const PERMISSION_MESSAGE = /n’est pas autorisée à envoyer des notifications/
 
 async function renderSettings() {
   const app = await renderApp();
-  await press('Réglages');
+  await pressControl('Réglages');
   return app;
 }
 
@@ -29,7 +29,7 @@ async function renderEnabledReminder() {
 }
 
 async function chooseName(nameId) {
-  await press(/^Nom, /);
+  await pressControl(/^Nom, /);
   await openName(nameId);
 }
 
@@ -40,7 +40,7 @@ async function tapNotification(app, notification) {
 describe('settings', () => {
   test('acceptance check 10: with permission, it fires at 08:00 and opens name 10', async () => {
     const app = await renderSettings();
-    await press(/^Heure, /);
+    await pressControl(/^Heure, /);
     await pickTime(8, 0);
     await chooseName(10);
     expect(app.reminderScheduler.calls).not.toContain('requestPermission');
@@ -66,7 +66,7 @@ describe('settings', () => {
     expect(screen.getByText(PERMISSION_MESSAGE)).toBeOnTheScreen();
     expect(app.reminderScheduler.getSchedules()).toEqual([]);
 
-    await press('Ouvrir les réglages du téléphone');
+    await pressControl('Ouvrir les réglages du téléphone');
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
@@ -94,7 +94,7 @@ describe('settings', () => {
   test('a new time replaces the schedule and updates the preview', async () => {
     const app = await renderEnabledReminder();
 
-    await press('Heure, 08:00');
+    await pressControl('Heure, 08:00');
     await pickTime(21, 5);
 
     expect(app.reminderScheduler.getSchedules()).toMatchObject([{ hour: 21, minute: 5 }]);
@@ -117,7 +117,7 @@ describe('settings', () => {
 
   test.each([
     ['turning it off keeps', () => setReminderOn(false), getName(10).phonetic],
-    ['deleting it clears', () => press('Supprimer le rappel'), 'Prochain nom à apprendre'],
+    ['deleting it clears', () => pressControl('Supprimer le rappel'), 'Prochain nom à apprendre'],
   ])('%s the name, and cancels the schedule', async (_title, endReminder, expectedName) => {
     const app = await renderEnabledReminder();
     await chooseName(10);
@@ -137,14 +137,14 @@ describe('a notification tap', () => {
     await app.restart(() => app.reminderScheduler.tap({ nameId: 10 }));
     expect(screen.getByText('10 / 99')).toBeOnTheScreen();
 
-    await press('Retour');
+    await pressControl('Retour');
     expect(screen.getByLabelText('Noms')).toBeSelected();
   });
 
   test('it is not repeated on return to the foreground or on the next launch', async () => {
     const app = await renderApp();
     await app.restart(() => app.reminderScheduler.tap({ nameId: 10 }));
-    await press('Retour');
+    await pressControl('Retour');
 
     await app.resumeAt('2027-01-11T11:00');
     expect(screen.queryByText('10 / 99')).toBeNull();
@@ -156,7 +156,7 @@ describe('a notification tap', () => {
   test('the next day it opens the same name again, from any other detail', async () => {
     const app = await renderApp();
     await tapNotification(app, { nameId: 10 });
-    await press('Nom suivant');
+    await pressControl('Nom suivant');
 
     await app.resumeAt('2027-01-12T08:00');
     await tapNotification(app, { nameId: 10 });
@@ -166,7 +166,7 @@ describe('a notification tap', () => {
 
   test.each([100, null])('with nameId %p it opens the Names tab', async (nameId) => {
     const app = await renderSettings();
-    await press(/^À propos/);
+    await pressControl(/^À propos/);
 
     await tapNotification(app, { nameId });
 
@@ -182,7 +182,7 @@ describe('a notification tap', () => {
     await answerQuiz(true);
 
     await tapNotification(app, { nameId: 10 });
-    await press(label);
+    await pressControl(label);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

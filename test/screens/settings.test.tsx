@@ -13,7 +13,7 @@ import {
   getLabel,
   getRow,
   isReminderOn,
-  press,
+  pressControl,
   pressInOrder,
   pressRow,
   setReminderOn,
@@ -54,7 +54,7 @@ describe.each([
   });
 
   test('the list and the detail follow at once', async () => {
-    await press('Noms');
+    await pressControl('Noms');
     expect(within(getRow(5)).getByText(translation)).toHaveProp('accessibilityLanguage', language);
 
     await pressRow(5);
@@ -86,16 +86,16 @@ describe.each([
 
   test('the Player follows, after a restart too', async () => {
     await app.restart();
-    await press('Écoute continue');
+    await pressControl('Écoute continue');
 
     expect(screen.getByText(translation)).toBeOnTheScreen();
   });
 
   test('the body of the reminder follows', async () => {
-    await press('Français');
+    await pressControl('Français');
     await setReminderOn(true);
 
-    await press(label);
+    await pressControl(label);
 
     expect(app.reminderScheduler.fireAt(8, 0).body).toContain(getTranslation(getName(1), language));
   });
@@ -106,7 +106,7 @@ describe('reset', () => {
     const app = await renderApp({ records: LEARNER_RECORDS });
     await pressInOrder('Apprendre', 'Progrès', 'Réglages', 'English');
     await setReminderOn(true);
-    await press('Réinitialiser la progression');
+    await pressControl('Réinitialiser la progression');
     return app;
   }
 
@@ -124,17 +124,17 @@ describe('reset', () => {
     ['after a restart', (app) => app.restart()],
   ])('every tab shows the starting state %s', async (_title, continueUsing) => {
     const app = await renderConfirmation();
-    await press('Réinitialiser');
+    await pressControl('Réinitialiser');
     expect(screen.getByText('Progression réinitialisée')).toBeOnTheScreen();
 
     await continueUsing(app);
 
-    await press('Noms');
+    await pressControl('Noms');
     expect(getRow(1)).toHaveAccessibleName(/, nouveau$/);
-    await press('Apprendre');
+    await pressControl('Apprendre');
     expect(screen.getByText('Vos 3 premiers noms')).toBeOnTheScreen();
     expect(screen.getAllByText('À découvrir')).toHaveLength(4);
-    await press('Progrès');
+    await pressControl('Progrès');
     expect(screen.getByText('Commencez votre premier apprentissage')).toBeOnTheScreen();
     expect(screen.getByText('0 jour de suite')).toBeOnTheScreen();
   });
@@ -142,11 +142,11 @@ describe('reset', () => {
   test('it keeps the settings and the reminder, which returns to name 1', async () => {
     const app = await renderConfirmation();
 
-    await press('Réinitialiser');
+    await pressControl('Réinitialiser');
     expect(app.reminderScheduler.getSchedules()).toMatchObject([{ nameId: 1 }]);
 
     await app.restart();
-    await press('Réglages');
+    await pressControl('Réglages');
     expect(screen.getByLabelText('English')).toBeChecked();
     expect(isReminderOn()).toBe(true);
   });
@@ -155,7 +155,7 @@ describe('reset', () => {
     const app = await renderConfirmation();
     app.storage.failWrites();
 
-    await press('Réinitialiser');
+    await pressControl('Réinitialiser');
 
     expect(screen.getByText(/^Enregistrement impossible/)).toBeOnTheScreen();
   });

@@ -14,7 +14,7 @@ function loadAssetFileNames() {
 describe('audio assets', () => {
   const { NAME_ASSETS, GAP_ASSETS } = loadAssetFileNames();
 
-  it('lists the 99 clips in the order of the names', () => {
+  test('lists the 99 clips in the order of the names', () => {
     const expectedFileNames = Array.from(
       { length: 99 },
       (_, index) => `${String(index + 1).padStart(3, '0')}.mp3`,
@@ -22,7 +22,7 @@ describe('audio assets', () => {
     expect(NAME_ASSETS).toEqual(expectedFileNames);
   });
 
-  it('maps each gap to the silence of its duration', () => {
+  test('maps each gap to the silence of its duration', () => {
     expect(GAP_ASSETS).toEqual({ 0: null, 1: 'silence-1s.mp3', 3: 'silence-3s.mp3' });
   });
 });

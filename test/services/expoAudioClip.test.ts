@@ -10,14 +10,14 @@ function startClip(nameId: number) {
 }
 
 describe('clips', () => {
-  it('plays the asset of the name, and ends with it', () => {
+  test('plays the asset of the name, and ends with it', () => {
     const { store } = startClip(7);
     expect(store.getState().clipNameId).toBe(7);
     expect(playItems(1)).toEqual(['name 7']);
     expect(store.getState().clipNameId).toBeNull();
   });
 
-  it('plays all 99 clips on one native player', () => {
+  test('plays all 99 clips on one native player', () => {
     const { actions } = createHarness();
     for (let nameId = 1; nameId <= 99; nameId += 1) {
       actions.toggleClip(nameId);
@@ -26,19 +26,19 @@ describe('clips', () => {
     expect(createAudioPlayer).toHaveBeenCalledTimes(1);
   });
 
-  it('ignores the end of the previous clip when it arrives late', () => {
+  test('ignores the end of the previous clip when it arrives late', () => {
     const { actions, store } = startClip(7);
     mockDevice.advanceTime();
     actions.toggleClip(8);
     expect([getAudibleSources(), store.getState().clipNameId]).toEqual([['name 8'], 8]);
   });
 
-  it('frees the player when the clip is stopped', () => {
+  test('frees the player when the clip is stopped', () => {
     startClip(7).actions.stopClip();
     expect(mockDevice.getLivePlayerCount()).toBe(0);
   });
 
-  it('ends an interrupted clip, which does not resume afterwards', () => {
+  test('ends an interrupted clip, which does not resume afterwards', () => {
     const { store } = startClip(7);
     const endInterruption = mockDevice.interruptAudio();
     mockDevice.flushEvents();
@@ -46,7 +46,7 @@ describe('clips', () => {
     expect([getAudibleSources(), store.getState().clipNameId]).toEqual([[], null]);
   });
 
-  it('reports a failed clip once, and plays the next one', () => {
+  test('reports a failed clip once, and plays the next one', () => {
     const { actions, onPlaybackError } = createHarness();
     mockDevice.failSource('name 7');
     actions.toggleClip(7);
@@ -56,7 +56,7 @@ describe('clips', () => {
     expect(onPlaybackError).toHaveBeenCalledTimes(1);
   });
 
-  it('reports a name that has no asset', () => {
+  test('reports a name that has no asset', () => {
     expect(startClip(100).onPlaybackError).toHaveBeenCalledTimes(1);
   });
 });

@@ -10,7 +10,7 @@ function pressButton(button) {
 }
 
 describe('lock screen text', () => {
-  it('shows the phonetic form, the translation and the app title', () => {
+  test('shows the phonetic form, the translation and the app title', () => {
     startPlayback({ lastIndex: 4 });
     expect(mockDevice.getLockScreenMetadata()).toEqual({
       title: getName(5).phonetic,
@@ -19,7 +19,7 @@ describe('lock screen text', () => {
     });
   });
 
-  it('changes when the next name starts, and not during the gap', () => {
+  test('changes when the next name starts, and not during the gap', () => {
     startPlayback();
     playItems(1);
     expect(mockDevice.getLockScreenMetadata().title).toBe(getName(1).phonetic);
@@ -27,7 +27,7 @@ describe('lock screen text', () => {
     expect(mockDevice.getLockScreenMetadata().title).toBe(getName(2).phonetic);
   });
 
-  it('follows a language change at once', () => {
+  test('follows a language change at once', () => {
     updateSettings(startPlayback().recordStore, { language: 'en' });
     expect(mockDevice.getLockScreenMetadata().artist).toBe(getName(1).translationEn);
   });
@@ -38,7 +38,7 @@ describe.each([0, 3])('lock screen buttons with a gap of %i s', (gapSeconds) => 
     ['next', 6],
     ['previous', 4],
   ])('%s', (button, expectedNameId) => {
-    it('plays the adjacent name at once', () => {
+    test('plays the adjacent name at once', () => {
       const { getNameId } = startPlayback({ gapSeconds, lastIndex: 4 });
       mockDevice.advanceTime(1);
       pressButton(button);
@@ -46,7 +46,7 @@ describe.each([0, 3])('lock screen buttons with a gap of %i s', (gapSeconds) => 
       expect(getNameId()).toBe(expectedNameId);
     });
 
-    it('shows the adjacent name and stays paused', () => {
+    test('shows the adjacent name and stays paused', () => {
       startPlayback({ gapSeconds, lastIndex: 4 });
       mockDevice.advanceTime(1.9);
       pressButton('pause');
@@ -56,7 +56,7 @@ describe.each([0, 3])('lock screen buttons with a gap of %i s', (gapSeconds) => 
     });
   });
 
-  it.each([
+  test.each([
     ['next', 98, 'name 1'],
     ['previous', 0, 'name 99'],
   ])('wraps around on %s with repeat on', (button, lastIndex, expectedSource) => {
@@ -67,7 +67,7 @@ describe.each([0, 3])('lock screen buttons with a gap of %i s', (gapSeconds) => 
 });
 
 describe('lock screen buttons', () => {
-  it.each([
+  test.each([
     ['next', 'name 6'],
     ['previous', 'name 5'],
   ])('%s during the gap after name 5 plays %s', (button, expectedSource) => {
@@ -77,7 +77,7 @@ describe('lock screen buttons', () => {
     expect(getAudibleSources()).toEqual([expectedSource]);
   });
 
-  it('pause and play change the status', () => {
+  test('pause and play change the status', () => {
     const { store } = startPlayback();
     pressButton('pause');
     expect(store.getState().status).toBe('paused');

@@ -6,20 +6,20 @@ import { createAudioPlaylist, mockDevice, setAudioModeAsync } from '@test/mocks/
 import { createHarness, getAudibleSources, playItems, startPlayback } from './expoAudioHarness';
 
 describe('audio mode', () => {
-  it('calls no native code before the first play', () => {
+  test('calls no native code before the first play', () => {
     createHarness().actions.skipToNext();
     expect(mockDevice.getLivePlayerCount()).toBe(0);
     expect(setAudioModeAsync).not.toHaveBeenCalled();
   });
 
-  it.each(['play', 'toggleClip'])('ignores the silent switch from the first %s', (action) => {
+  test.each(['play', 'toggleClip'])('ignores the silent switch from the first %s', (action) => {
     createHarness().actions[action](1);
     expect(setAudioModeAsync.mock.calls).toEqual([
       [{ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' }],
     ]);
   });
 
-  it('requests the mode again after a rejection, and not after a success', async () => {
+  test('requests the mode again after a rejection, and not after a success', async () => {
     const { actions } = createHarness();
     setAudioModeAsync.mockRejectedValueOnce(new Error('Session busy'));
     for (const nameId of [1, 2, 3]) {
@@ -31,7 +31,7 @@ describe('audio mode', () => {
 });
 
 describe('continuous playback', () => {
-  it.each([
+  test.each([
     [0, ['name 1', 'name 2', 'name 3']],
     [1, ['name 1', 'gap 1 s', 'name 2']],
     [3, ['name 1', 'gap 3 s', 'name 2']],
@@ -40,7 +40,7 @@ describe('continuous playback', () => {
     expect(playItems(3)).toEqual(expectedSources);
   });
 
-  it.each([
+  test.each([
     [0, 99],
     [1, 197],
   ])('stops as name 99 ends, with a gap of %i s', (gapSeconds, itemCount) => {
@@ -50,23 +50,23 @@ describe('continuous playback', () => {
     expect(createAudioPlaylist).toHaveBeenCalledTimes(1);
   });
 
-  it('resumes from lastIndex', () => {
+  test('resumes from lastIndex', () => {
     const { getNameId } = startPlayback({ lastIndex: 41 });
     expect([getAudibleSources(), getNameId()]).toEqual([['name 42'], 42]);
   });
 
-  it('keeps the name just heard during a gap', () => {
+  test('keeps the name just heard during a gap', () => {
     const { getNameId } = startPlayback();
     playItems(1);
     expect([getAudibleSources(), getNameId()]).toEqual([['gap 1 s'], 1]);
   });
 
-  it('repeats with a gap between names 99 and 1', () => {
+  test('repeats with a gap between names 99 and 1', () => {
     startPlayback({ lastIndex: 98 }).actions.toggleRepeat();
     expect(playItems(3)).toEqual(['name 99', 'gap 1 s', 'name 1']);
   });
 
-  it('stops after the last gap when repeat is turned off during it', () => {
+  test('stops after the last gap when repeat is turned off during it', () => {
     const { actions, store } = startPlayback({ lastIndex: 98 });
     actions.toggleRepeat();
     playItems(1);
@@ -75,14 +75,14 @@ describe('continuous playback', () => {
     expect(store.getState().status).toBe('stopped');
   });
 
-  it('keeps the name and frees the previous playlist when the gap changes', () => {
+  test('keeps the name and frees the previous playlist when the gap changes', () => {
     const { recordStore } = startPlayback({ lastIndex: 9 });
     updateSettings(recordStore, { gapSeconds: 3 });
     expect(playItems(2)).toEqual(['name 10', 'gap 3 s']);
     expect(mockDevice.getLivePlayerCount()).toBe(1);
   });
 
-  it('never reports a pause while items load', () => {
+  test('never reports a pause while items load', () => {
     const { actions, store } = createHarness();
     const statuses = new Set();
     store.subscribe(({ status }) => statuses.add(status));
@@ -93,7 +93,7 @@ describe('continuous playback', () => {
     expect([...statuses]).toEqual(['playing']);
   });
 
-  it('plays the last of several rapid skips, and never moves back', () => {
+  test('plays the last of several rapid skips, and never moves back', () => {
     const { actions, recordStore, getNameId } = startPlayback();
     const nameIds = [];
     recordStore.subscribe(() => nameIds.push(getNameId()));
@@ -102,7 +102,7 @@ describe('continuous playback', () => {
     expect([getAudibleSources(), nameIds]).toEqual([['name 3'], [2, 3]]);
   });
 
-  it('ignores a playing status that was emitted before a pause', () => {
+  test('ignores a playing status that was emitted before a pause', () => {
     const { actions, store } = startPlayback();
     const statuses = new Set();
     mockDevice.advanceTime(1);
@@ -112,7 +112,7 @@ describe('continuous playback', () => {
     expect(statuses).not.toContain('playing');
   });
 
-  it('follows an interruption and its end', () => {
+  test('follows an interruption and its end', () => {
     const { store } = startPlayback();
     const endInterruption = mockDevice.interruptAudio();
     expect([getAudibleSources(), store.getState().status]).toEqual([[], 'paused']);
@@ -120,7 +120,7 @@ describe('continuous playback', () => {
     expect([getAudibleSources(), store.getState().status]).toEqual([['name 1'], 'playing']);
   });
 
-  it('frees the player and the lock screen on stop', () => {
+  test('frees the player and the lock screen on stop', () => {
     startPlayback().actions.stop();
     expect([mockDevice.getLivePlayerCount(), mockDevice.getLockScreenMetadata()]).toEqual([
       0,
@@ -128,7 +128,7 @@ describe('continuous playback', () => {
     ]);
   });
 
-  it('plays the name after a failed one', () => {
+  test('plays the name after a failed one', () => {
     const { getNameId } = startPlayback({ gapSeconds: 0 });
     mockDevice.failSource('name 2');
     expect([playItems(1), getAudibleSources(), getNameId()]).toEqual([['name 1'], ['name 3'], 3]);
@@ -137,14 +137,14 @@ describe('continuous playback', () => {
 
 if (Platform.OS === 'android') {
   describe('failures that only Android reports', () => {
-    it('reports each of two failures that a valid name separates', () => {
+    test('reports each of two failures that a valid name separates', () => {
       const { onPlaybackError } = startPlayback();
       ['name 2', 'name 4'].forEach(mockDevice.failSource);
       expect(playItems(5)).toEqual(['name 1', 'gap 1 s', 'name 3', 'gap 1 s', 'name 5']);
       expect(onPlaybackError).toHaveBeenCalledTimes(2);
     });
 
-    it('stops with one error when every name fails with repeat on', () => {
+    test('stops with one error when every name fails with repeat on', () => {
       const { actions, store, onPlaybackError } = createHarness();
       for (let nameId = 1; nameId <= 99; nameId += 1) mockDevice.failSource(`name ${nameId}`);
       actions.toggleRepeat();
@@ -154,7 +154,7 @@ if (Platform.OS === 'android') {
       expect(onPlaybackError).toHaveBeenCalledTimes(1);
     });
 
-    it('stays paused when audio focus is refused', () => {
+    test('stays paused when audio focus is refused', () => {
       const { actions, store } = startPlayback();
       actions.pause();
       mockDevice.flushEvents();
@@ -163,7 +163,7 @@ if (Platform.OS === 'android') {
       expect(store.getState().status).toBe('paused');
     });
 
-    it('frees the player and reports an error when the playback service is refused', () => {
+    test('frees the player and reports an error when the playback service is refused', () => {
       const { actions, onPlaybackError } = createHarness();
       mockDevice.refusePlaybackService();
       actions.play();

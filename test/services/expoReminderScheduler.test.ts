@@ -26,17 +26,17 @@ beforeEach(() => {
 });
 
 describe('permission', () => {
-  it.each(['granted', 'denied'])('resolves to the answer "%s" of the dialog', async (answer) => {
+  test.each(['granted', 'denied'])('resolves to the answer "%s" of the dialog', async (answer) => {
     nativeState.dialogAnswer = answer;
     expect(await scheduler.requestPermission()).toBe(answer);
   });
 
-  it('reads a permission that was never requested as denied, with no dialog', async () => {
+  test('reads a permission that was never requested as denied, with no dialog', async () => {
     expect(await scheduler.getPermission()).toBe('denied');
     expect(nativeState.permissionStatus).toBe('undetermined');
   });
 
-  it('detects a revocation', async () => {
+  test('detects a revocation', async () => {
     await scheduler.requestPermission();
     nativeState.permissionStatus = 'denied';
     expect(await scheduler.getPermission()).toBe('denied');
@@ -45,19 +45,19 @@ describe('permission', () => {
 
 if (Platform.OS === 'android') {
   describe('Android', () => {
-    it('is denied when notifications are disabled despite the runtime permission', async () => {
+    test('is denied when notifications are disabled despite the runtime permission', async () => {
       await scheduler.requestPermission();
       nativeState.areNotificationsEnabled = false;
       expect(await scheduler.getPermission()).toBe('denied');
     });
 
-    it('is denied when the user has blocked the channel', async () => {
+    test('is denied when the user has blocked the channel', async () => {
       await scheduler.requestPermission();
       nativeState.channels.forEach((channel) => (channel.importance = AndroidImportance.NONE));
       expect(await scheduler.requestPermission()).toBe('denied');
     });
 
-    it('schedules on a channel with a French name', async () => {
+    test('schedules on a channel with a French name', async () => {
       await scheduleName(10);
       expect(nativeState.channels.get(getRequest().trigger.channelId).name).toBe(
         'Rappel quotidien',
@@ -67,20 +67,20 @@ if (Platform.OS === 'android') {
 }
 
 describe('schedule', () => {
-  it('repeats daily at the given time, with the title and the body', async () => {
+  test('repeats daily at the given time, with the title and the body', async () => {
     await scheduleName(10);
     const { content, trigger } = getRequest();
     expect(content).toMatchObject({ title: 'Nom du jour', body: 'Corps' });
     expect(trigger.dateComponents ?? trigger).toMatchObject({ hour: 8, minute: 5 });
   });
 
-  it('always uses the same identifier', async () => {
+  test('always uses the same identifier', async () => {
     const ids = [await scheduleName(10), await scheduleName(11)];
     expect(ids).toEqual([REMINDER_NOTIFICATION_ID, REMINDER_NOTIFICATION_ID]);
     expect(nativeState.requests.size).toBe(1);
   });
 
-  it('is read back after a relaunch', async () => {
+  test('is read back after a relaunch', async () => {
     await scheduleName(10);
     expect(await createExpoReminderScheduler().getSchedule()).toEqual({
       hour: 8,
@@ -91,29 +91,29 @@ describe('schedule', () => {
     });
   });
 
-  it('reports a change of time zone', async () => {
+  test('reports a change of time zone', async () => {
     await scheduleName(10);
     setTimeZone('Asia/Riyadh');
     expect((await scheduler.getSchedule()).hasTimeZoneChanged).toBe(true);
   });
 
-  it('reports no change when the device has no time zone name', async () => {
+  test('reports no change when the device has no time zone name', async () => {
     setTimeZone(null);
     await scheduleName(10);
     expect((await scheduler.getSchedule()).hasTimeZoneChanged).toBe(false);
   });
 
-  it('is missing once cancelled', async () => {
+  test('is missing once cancelled', async () => {
     await scheduler.cancel(await scheduleName(10));
     expect(await scheduler.getSchedule()).toBeNull();
   });
 
-  it('is treated as missing when its data is invalid', async () => {
+  test('is treated as missing when its data is invalid', async () => {
     await scheduleName(100);
     expect(await scheduler.getSchedule()).toBeNull();
   });
 
-  it('shows the notification in the foreground', async () => {
+  test('shows the notification in the foreground', async () => {
     expect(await nativeState.handler.handleNotification()).toMatchObject({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -129,39 +129,39 @@ describe('taps', () => {
     await scheduleName(10);
   });
 
-  it('delivers nothing on a normal launch', () => {
+  test('delivers nothing on a normal launch', () => {
     scheduler.subscribeToTaps(listener);
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it('delivers a cold-start tap once, even to a second subscription', async () => {
+  test('delivers a cold-start tap once, even to a second subscription', async () => {
     await tapNotification(getRequest());
     scheduler.subscribeToTaps(listener)();
     scheduler.subscribeToTaps(listener);
     expect(listener.mock.calls).toEqual([[10]]);
   });
 
-  it('delivers a tap once when its event arrives just after the subscription', async () => {
+  test('delivers a tap once when its event arrives just after the subscription', async () => {
     const eventDelivery = tapNotification(getRequest());
     scheduler.subscribeToTaps(listener);
     await eventDelivery;
     expect(listener.mock.calls).toEqual([[10]]);
   });
 
-  it("delivers the next day's tap, although the identifier is the same", async () => {
+  test("delivers the next day's tap, although the identifier is the same", async () => {
     scheduler.subscribeToTaps(listener);
     await tapNotification(getRequest());
     await tapNotification(getRequest());
     expect(listener.mock.calls).toEqual([[10], [10]]);
   });
 
-  it('delivers undefined for a notification without data', async () => {
+  test('delivers undefined for a notification without data', async () => {
     scheduler.subscribeToTaps(listener);
     await tapNotification({ identifier: 'other', content: {} });
     expect(listener.mock.calls).toEqual([[undefined]]);
   });
 
-  it('delivers nothing after unsubscribing', async () => {
+  test('delivers nothing after unsubscribing', async () => {
     scheduler.subscribeToTaps(listener)();
     await tapNotification(getRequest());
     expect(listener).not.toHaveBeenCalled();

@@ -3,7 +3,7 @@ import { updateSettings } from '@/stores/recordStore';
 import { createHarness, startPlayback } from './playerHarness';
 
 describe('continuous playback', () => {
-  it('plays the 99 names in order, then stops at 99', () => {
+  test('plays the 99 names in order, then stops at 99', () => {
     const { audioPlayer, getPlayback } = startPlayback();
     for (let nameId = 1; nameId <= 99; nameId += 1) {
       expect(getPlayback()).toEqual(['playing', nameId, [nameId]]);
@@ -12,14 +12,14 @@ describe('continuous playback', () => {
     expect(getPlayback()).toEqual(['stopped', 99, []]);
   });
 
-  it('starts again from name 1 after the end', () => {
+  test('starts again from name 1 after the end', () => {
     const { actions, audioPlayer, getPlayback } = startPlayback({ lastIndex: 98 });
     audioPlayer.finishName();
     actions.play();
     expect(getPlayback()).toEqual(['playing', 1, [1]]);
   });
 
-  it('plays name 99 after a jump to it, even after the end', () => {
+  test('plays name 99 after a jump to it, even after the end', () => {
     const { actions, audioPlayer, getPlayback } = startPlayback({ lastIndex: 98 });
     audioPlayer.finishName();
     actions.skipToIndex(98);
@@ -27,14 +27,14 @@ describe('continuous playback', () => {
     expect(getPlayback()).toEqual(['playing', 99, [99]]);
   });
 
-  it('continues from 99 to 1 with repeat on', () => {
+  test('continues from 99 to 1 with repeat on', () => {
     const { actions, audioPlayer, getPlayback } = startPlayback({ lastIndex: 98 });
     actions.toggleRepeat();
     audioPlayer.finishName();
     expect(getPlayback()).toEqual(['playing', 1, [1]]);
   });
 
-  it.each([
+  test.each([
     ['pause', 'paused'],
     ['stop', 'stopped'],
   ])('resumes at the same name after %s', (action, expectedStatus) => {
@@ -45,13 +45,13 @@ describe('continuous playback', () => {
     expect(getPlayback()).toEqual(['playing', 42, [42]]);
   });
 
-  it('pauses when another app takes audio focus', () => {
+  test('pauses when another app takes audio focus', () => {
     const { audioPlayer, getPlayback } = startPlayback();
     audioPlayer.takeAudioFocus();
     expect(getPlayback()).toEqual(['paused', 1, []]);
   });
 
-  it('saves the name that the lock screen moves to', () => {
+  test('saves the name that the lock screen moves to', () => {
     const { audioPlayer, getPlayback } = startPlayback();
     audioPlayer.pressLockScreenButton('next');
     expect(getPlayback()).toEqual(['playing', 2, [2]]);
@@ -59,7 +59,7 @@ describe('continuous playback', () => {
 });
 
 describe('skips', () => {
-  it.each([
+  test.each([
     ['play', ['playing', 11, [11]]],
     ['pause', ['paused', 11, []]],
     ['stop', ['stopped', 11, []]],
@@ -70,7 +70,7 @@ describe('skips', () => {
     expect(getPlayback()).toEqual(expectedPlayback);
   });
 
-  it.each([
+  test.each([
     ['skipToPrevious', 1],
     ['skipToNext', 99],
   ])('%s does nothing at name %i with repeat off', (action, nameId) => {
@@ -79,7 +79,7 @@ describe('skips', () => {
     expect(getPlayback()).toEqual(['playing', nameId, [nameId]]);
   });
 
-  it.each([
+  test.each([
     ['skipToPrevious', 1, 99],
     ['skipToNext', 99, 1],
   ])('%s wraps from name %i to %i with repeat on', (action, nameId, expectedNameId) => {
@@ -91,7 +91,7 @@ describe('skips', () => {
 });
 
 describe('settings', () => {
-  it.each([
+  test.each([
     ['play', ['playing', 10, [10]], 3],
     ['pause', ['paused', 10, []], 3],
     ['stop', ['stopped', 10, []], null],
@@ -102,7 +102,7 @@ describe('settings', () => {
     expect([getPlayback(), audioPlayer.getGapSeconds()]).toEqual([expectedPlayback, expectedGap]);
   });
 
-  it('a gap change keeps repeat on', () => {
+  test('a gap change keeps repeat on', () => {
     const { actions, audioPlayer, recordStore, getPlayback } = startPlayback({ lastIndex: 98 });
     actions.toggleRepeat();
     updateSettings(recordStore, { gapSeconds: 0 });
@@ -110,13 +110,13 @@ describe('settings', () => {
     expect(getPlayback()).toEqual(['playing', 1, [1]]);
   });
 
-  it('a language change reaches the lock screen', () => {
+  test('a language change reaches the lock screen', () => {
     const { audioPlayer, recordStore } = startPlayback();
     updateSettings(recordStore, { language: 'ar' });
     expect(audioPlayer.getLockScreen()).toEqual({ nameId: 1, language: 'ar' });
   });
 
-  it('playing the saved name writes no record', () => {
+  test('playing the saved name writes no record', () => {
     const { actions, recordStore } = createHarness();
     const records = recordStore.getState();
     actions.skipToIndex(0);
@@ -128,7 +128,7 @@ describe('settings', () => {
 describe('failures', () => {
   const ALL_NAME_IDS = Array.from({ length: 99 }, (_, index) => index + 1);
 
-  it('skips consecutive failed names with one error', () => {
+  test('skips consecutive failed names with one error', () => {
     const { audioPlayer, getPlayback, onPlaybackError } = startPlayback();
     audioPlayer.failNames([2, 3]);
     audioPlayer.finishName();
@@ -136,7 +136,7 @@ describe('failures', () => {
     expect(onPlaybackError).toHaveBeenCalledTimes(1);
   });
 
-  it('reports another error after a name has played', () => {
+  test('reports another error after a name has played', () => {
     const { audioPlayer, onPlaybackError } = startPlayback();
     audioPlayer.failNames([2, 4]);
     audioPlayer.finishName();
@@ -144,7 +144,7 @@ describe('failures', () => {
     expect(onPlaybackError).toHaveBeenCalledTimes(2);
   });
 
-  it.each([
+  test.each([
     [false, 99],
     [true, 10],
   ])('stops with one error when every name fails (repeat: %s)', (isRepeating, expectedNameId) => {
@@ -156,7 +156,7 @@ describe('failures', () => {
     expect(onPlaybackError).toHaveBeenCalledTimes(1);
   });
 
-  it('reports the error again when the user tries again', () => {
+  test('reports the error again when the user tries again', () => {
     const { actions, audioPlayer, onPlaybackError } = createHarness();
     audioPlayer.failNames(ALL_NAME_IDS);
     actions.play();
@@ -164,7 +164,7 @@ describe('failures', () => {
     expect(onPlaybackError).toHaveBeenCalledTimes(2);
   });
 
-  it('stops at the same name with one error when the device refuses a playlist', () => {
+  test('stops at the same name with one error when the device refuses a playlist', () => {
     const { actions, audioPlayer, getPlayback, onPlaybackError } = createHarness({ lastIndex: 9 });
     jest.spyOn(audioPlayer, 'createPlaylist').mockImplementation(() => {
       throw new Error('Player unavailable');

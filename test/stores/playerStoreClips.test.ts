@@ -1,13 +1,13 @@
 import { createHarness, startPlayback } from './playerHarness';
 
 describe('clips', () => {
-  it('plays a name without changing continuous playback', () => {
+  test('plays a name without changing continuous playback', () => {
     const { actions, store, getPlayback } = createHarness();
     actions.toggleClip(7);
     expect([store.getState().clipNameId, getPlayback()]).toEqual([7, ['stopped', 1, [7]]]);
   });
 
-  it.each([
+  test.each([
     ['a second toggle', ({ actions }) => actions.toggleClip(7)],
     ['stopClip', ({ actions }) => actions.stopClip()],
     ['its end', ({ audioPlayer }) => audioPlayer.finishClip()],
@@ -20,14 +20,14 @@ describe('clips', () => {
     expect(harness.audioPlayer.getAudibleNameIds()).toEqual([]);
   });
 
-  it('replaces the previous clip', () => {
+  test('replaces the previous clip', () => {
     const { actions, audioPlayer, store } = createHarness();
     actions.toggleClip(7);
     actions.toggleClip(8);
     expect([store.getState().clipNameId, audioPlayer.getAudibleNameIds()]).toEqual([8, [8]]);
   });
 
-  it('pauses continuous playback, which stays paused after the clip', () => {
+  test('pauses continuous playback, which stays paused after the clip', () => {
     const { actions, audioPlayer, getPlayback } = startPlayback();
     actions.toggleClip(7);
     expect(getPlayback()).toEqual(['paused', 1, [7]]);
@@ -35,7 +35,7 @@ describe('clips', () => {
     expect(getPlayback()).toEqual(['paused', 1, []]);
   });
 
-  it.each([
+  test.each([
     ['the app', ({ actions }) => actions.play()],
     ['the lock screen', ({ audioPlayer }) => audioPlayer.pressLockScreenButton('play')],
   ])('stops when %s resumes continuous playback', (_description, resumePlayback) => {
@@ -46,7 +46,7 @@ describe('clips', () => {
     expect(harness.getPlayback()).toEqual(['playing', 1, [1]]);
   });
 
-  it('reports a failure, and plays no other name', () => {
+  test('reports a failure, and plays no other name', () => {
     const { actions, audioPlayer, store, onPlaybackError } = createHarness();
     audioPlayer.failNames([7]);
     actions.toggleClip(7);

@@ -84,6 +84,7 @@ test.each([
   ['reminder', { hour: 24 }],
   ['reminder', { minute: 60 }],
   ['reminder', { mode: 'fixed', nameId: null }],
+  ['reminder', { mode: 'nextToLearn', nameId: 10 }],
 ])('a valid %s record becomes corrupt with %j', (name, invalidFields) => {
   expect(parseData(name, VALID_VALUES[name]).status).toBe('valid');
   expect(parseData(name, { ...VALID_VALUES[name], ...invalidFields }).status).toBe('corrupt');

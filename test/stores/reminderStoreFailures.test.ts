@@ -21,52 +21,52 @@ function expectTurnedOff(app, problem) {
 }
 
 describe('permission', () => {
-  it('is requested only when the switch is turned on', async () => {
+  test('is requested only when the switch is turned on', async () => {
     const app = await launchApp();
-    await app.edit({ hour: 9 });
+    await app.editReminder({ hour: 9 });
     expect(app.scheduler.calls).not.toContain('requestPermission');
     await app.turnOn();
-    await app.edit({ hour: 10 });
+    await app.editReminder({ hour: 10 });
     await app.relaunch();
     expect(app.scheduler.calls.filter((call) => call === 'requestPermission')).toHaveLength(1);
   });
 
-  it('turns the switch back off when refused, and the message outlasts the dialog', async () => {
+  test('turns the switch back off when refused, and the message outlasts the dialog', async () => {
     const app = await launchApp();
     app.scheduler.refusePermission();
     await app.turnOn();
-    await app.synchronize();
+    await app.synchronizeSchedule();
     expectTurnedOff(app, 'permissionDenied');
   });
 
-  it('is not taken as refused when the app returns to the foreground before the answer', async () => {
+  test('is not taken as refused when the app returns to the foreground before the answer', async () => {
     const app = await launchApp();
     const { requestPermission } = app.scheduler;
     app.scheduler.requestPermission = () => flushPromises().then(requestPermission);
-    await Promise.all([app.turnOn(), app.synchronize()]);
+    await Promise.all([app.turnOn(), app.synchronizeSchedule()]);
     expect(app.getState()).toMatchObject({ problem: null, scheduledNameId: 1 });
   });
 
-  it('turns the switch off on return to the foreground when revoked', async () => {
+  test('turns the switch off on return to the foreground when revoked', async () => {
     const app = await launchApp();
     await app.turnOn();
     app.scheduler.revokePermission();
-    await app.synchronize();
+    await app.synchronizeSchedule();
     expectTurnedOff(app, 'permissionDenied');
   });
 
-  it('removes the message, and leaves the switch off, once allowed in the settings', async () => {
+  test('removes the message, and leaves the switch off, once allowed in the settings', async () => {
     const app = await launchApp();
     app.scheduler.refusePermission();
     await app.turnOn();
     app.scheduler.grantPermission();
-    await app.synchronize();
+    await app.synchronizeSchedule();
     expectTurnedOff(app, null);
   });
 });
 
 describe('scheduler errors', () => {
-  it.each(['requestPermission', 'getSchedule', 'cancel', 'schedule'])(
+  test.each(['requestPermission', 'getSchedule', 'cancel', 'schedule'])(
     'leaves the switch off when %s throws',
     async (methodName) => {
       const app = await launchApp();
@@ -76,7 +76,7 @@ describe('scheduler errors', () => {
     },
   );
 
-  it('removes the message when a second attempt succeeds', async () => {
+  test('removes the message when a second attempt succeeds', async () => {
     const app = await launchApp();
     app.scheduler.startFailing();
     await app.turnOn();
@@ -85,13 +85,13 @@ describe('scheduler errors', () => {
     expect(app.getState()).toMatchObject({ problem: null, scheduledNameId: 1 });
   });
 
-  it('repeats a failed cancellation on return to the foreground', async () => {
+  test('repeats a failed cancellation on return to the foreground', async () => {
     const app = await launchApp();
     await app.turnOn();
     app.scheduler.startFailing('cancel');
     await app.turnOff();
     app.scheduler.stopFailing();
-    await app.synchronize();
+    await app.synchronizeSchedule();
     expectTurnedOff(app, null);
   });
 });
@@ -108,8 +108,10 @@ describe('random interleavings', () => {
     { requiredKeys: [] },
   );
   const userSteps = [
-    ...['turnOn', 'turnOn', 'turnOff', 'remove', 'synchronize'].map((type) => createStep(type)),
-    createStep('edit', changes),
+    ...['turnOn', 'turnOn', 'turnOff', 'removeReminder', 'synchronizeSchedule'].map((type) =>
+      createStep(type),
+    ),
+    createStep('editReminder', changes),
     createStep('setMasteredCount', fc.constantFrom(0, 1, 98, 99)),
     createStep('setLanguage', fc.constantFrom('fr', 'en', 'ar')),
   ];
@@ -159,19 +161,19 @@ describe('random interleavings', () => {
     expect(app.getState()).toMatchObject({ problem: null, scheduledNameId: nameId });
   }
 
-  it("end with the schedule and the switch as the user's last actions left them", () =>
+  test("end with the schedule and the switch as the user's last actions left them", () =>
     fc.assert(
       fc.asyncProperty(createScenario(userSteps), fc.scheduler(), async (scenario, tasks) => {
         const app = await runScenario(scenario, tasks);
         const lastSwitchAction = scenario
           .map(([step]) => step.type)
-          .findLast((type) => ['turnOn', 'turnOff', 'remove'].includes(type));
+          .findLast((type) => ['turnOn', 'turnOff', 'removeReminder'].includes(type));
         expect(app.getReminder()?.enabled ?? false).toBe(lastSwitchAction === 'turnOn');
         expectScheduleToMatchRecords(app);
       }),
     ));
 
-  it('never reject, and recover from any failure on return to the foreground', () =>
+  test('never reject, and recover from any failure on return to the foreground', () =>
     fc.assert(
       fc.asyncProperty(
         createScenario([...userSteps, ...failureSteps]),
@@ -179,7 +181,7 @@ describe('random interleavings', () => {
         async (scenario, tasks) => {
           const app = await runScenario(scenario, tasks);
           app.scheduler.stopFailing();
-          await tasks.waitFor(app.synchronize());
+          await tasks.waitFor(app.synchronizeSchedule());
           expectScheduleToMatchRecords(app);
         },
       ),

@@ -2,6 +2,7 @@ import { INITIAL_RECORDS } from '@/domain/records';
 import { createRecordStore } from '@/stores/recordStore';
 import { createReminderStore } from '@/stores/reminderStore';
 import { createFakeReminderScheduler } from '@test/fakes/fakeReminderScheduler';
+import { buildMasteredProgress } from '@test/builders';
 
 /** Resolves when the tasks queued by the record store subscription have finished. */
 export const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
@@ -14,23 +15,22 @@ export async function launchApp({
 } = {}) {
   const recordStore = createRecordStore(records);
   const store = createReminderStore({ scheduler, recordStore, getRandomNumber });
-  const { turnOn, turnOff, edit, remove, synchronize } = store.getState();
-  await synchronize();
+  const { turnOn, turnOff, editReminder, removeReminder, synchronizeSchedule } = store.getState();
+  await synchronizeSchedule();
 
   return {
     scheduler,
     recordStore,
     turnOn,
     turnOff,
-    edit,
-    remove,
-    synchronize,
+    editReminder,
+    removeReminder,
+    synchronizeSchedule,
     getState: store.getState,
     getReminder: () => recordStore.getState().reminder,
     /** Replaces the progress record: only `nameIds` are mastered. */
     setMasteredIds(nameIds) {
-      const entries = nameIds.map((nameId) => [nameId, { nameId, state: 'mastered' }]);
-      recordStore.setState({ progress: Object.fromEntries(entries) });
+      recordStore.setState({ progress: buildMasteredProgress(nameIds) });
     },
     relaunch: (options = {}) =>
       launchApp({ scheduler, records: recordStore.getState(), ...options }),

@@ -23,24 +23,24 @@ function getReachableQueries() {
 }
 
 /** Presses the one visible control whose accessibility label matches `label`. */
-export async function press(label) {
+export async function pressControl(label) {
   await fireEvent.press(getReachableQueries().getByLabelText(label));
 }
 
 export async function pressInOrder(...labels) {
-  for (const label of labels) await press(label);
+  for (const label of labels) await pressControl(label);
 }
 
 export async function typeText(label, text) {
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export async function searchFor(query) {
+export async function typeSearchQuery(query) {
   await typeText('Rechercher un nom', query);
 }
 
-/** `widthRatio` is the signed length of the drag, as a share of the window width. */
-export async function drag(gestureTestId, widthRatio) {
+/** `widthRatio` is the signed length of the dragGesture, as a share of the window width. */
+export async function dragGesture(gestureTestId, widthRatio) {
   const event = { translationX: widthRatio * Dimensions.get('window').width, velocityX: 0 };
   const gesture = createGestureController(gestureTestId);
   await act(async () => {
@@ -51,8 +51,8 @@ export async function drag(gestureTestId, widthRatio) {
   });
 }
 
-export async function swipe(gestureTestId, direction) {
-  await drag(gestureTestId, direction === 'right' ? 0.5 : -0.5);
+export async function swipeGesture(gestureTestId, direction) {
+  await dragGesture(gestureTestId, direction === 'right' ? 0.5 : -0.5);
   await advanceTime(ANIMATION_MS);
 }
 
@@ -78,7 +78,7 @@ export async function pressRow(nameId) {
 
 /** Opens a detail from the Names tab, where only the first rows are mounted. */
 export async function openName(nameId) {
-  await searchFor(String(nameId));
+  await typeSearchQuery(String(nameId));
   await pressRow(nameId);
 }
 
@@ -103,7 +103,7 @@ export async function pickTime(hour, minute) {
     await act(async () => options.onValueChange({}, date));
   } else {
     await fireEvent(getTimeWheels(), 'valueChange', {}, date);
-    await press('Valider');
+    await pressControl('Valider');
   }
 }
 
@@ -121,7 +121,7 @@ export function trackRenders(elements) {
 /** Waits first, because a summary ignores its buttons for the length of a double tap. */
 export async function pressOnSummary(label) {
   await advanceTime(ANIMATION_MS);
-  await press(label);
+  await pressControl(label);
 }
 
 export function getLastAnnouncement() {

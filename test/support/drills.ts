@@ -2,7 +2,14 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { getTranslation, NAMES } from '@/content/names';
 
-import { advanceTime, ANIMATION_MS, getLabel, press, pressInOrder, typeText } from './actions';
+import {
+  advanceTime,
+  ANIMATION_MS,
+  getLabel,
+  pressControl,
+  pressInOrder,
+  typeText,
+} from './actions';
 
 function getTexts(element, options) {
   return within(element)
@@ -20,7 +27,7 @@ function findNameIn(element, { language = 'fr', ...options } = {}) {
 }
 
 export async function selectRange(firstId, lastId) {
-  await press('Une plage de numéros');
+  await pressControl('Une plage de numéros');
   await typeText('Du numéro', String(firstId));
   await typeText('Au numéro', String(lastId));
 }
@@ -28,7 +35,7 @@ export async function selectRange(firstId, lastId) {
 async function startDrill(modeLabel, range, optionLabels) {
   await pressInOrder('Apprendre', modeLabel, ...optionLabels);
   if (range) await selectRange(...range);
-  await press('Commencer');
+  await pressControl('Commencer');
 }
 
 /** `range` is `[firstId, lastId]`; without it, the source is all the names. */
@@ -47,7 +54,7 @@ export async function flipFlashcard() {
 /** Presses one button per card, and waits for the card to leave. */
 export async function answerFlashcards(...labels) {
   for (const label of labels) {
-    await press(label);
+    await pressControl(label);
     await advanceTime(ANIMATION_MS);
   }
 }
@@ -72,7 +79,7 @@ export async function answerQuiz(...answers) {
     const { name, correctOption, wrongOption } = getQuizQuestion();
     names.push(name);
     await fireEvent.press(isCorrect ? correctOption : wrongOption);
-    await press('Suivant');
+    await pressControl('Suivant');
   }
   return names;
 }

@@ -9,9 +9,9 @@ import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { Star } from '@/components/ui/Star';
 import { SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
-import { CORRECT_ANSWERS_TO_MASTER, getProgress } from '@/domain/mastery';
+import { CORRECT_ANSWERS_TO_MASTER, getMasteryStepCount, getProgress } from '@/domain/mastery';
 import type { NameProgress } from '@/domain/records';
-import { getDueDate } from '@/domain/review';
+import { getNextReviewDay } from '@/domain/review';
 import { useAppStores, useRecords, useToday } from '@/hooks/useAppStores';
 import { formatRelativeDate } from '@/locales/formatters';
 
@@ -19,8 +19,8 @@ const LABEL_COLORS = { new: 'textSecondary', learning: 'accentText', mastered: '
 
 function MasterySteps({ progress }: { progress: NameProgress }): ReactElement {
   const { t } = useTranslation();
-  const { state, correctStreak } = progress;
-  const stepCount = state === 'mastered' ? CORRECT_ANSWERS_TO_MASTER : correctStreak;
+  const { state } = progress;
+  const stepCount = getMasteryStepCount(progress);
   const stepColor = MASTERY_COLORS[state].stroke;
   return (
     <View style={styles.steps}>
@@ -35,7 +35,7 @@ function MasterySteps({ progress }: { progress: NameProgress }): ReactElement {
       <AppText
         variant="captionBold"
         color={LABEL_COLORS[state]}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+        maxFontScale={MAX_FONT_SCALE.title}
         style={styles.stateLabel}
       >
         {t(`detail.status.${state}`, { stepCount, total: CORRECT_ANSWERS_TO_MASTER })}
@@ -54,20 +54,16 @@ export function MasteryFooter({ nameId }: { nameId: number }): ReactElement {
     nameId,
   );
   const reviewEntry = useRecords((records) => records.reviewSchedule[nameId]);
-  const dueDate = getDueDate(reviewEntry, progress, today);
+  const reviewDay = getNextReviewDay(reviewEntry, progress, today);
 
   return (
     <ScreenFooter>
       <View style={styles.statusLine}>
         <MasterySteps progress={progress} />
-        {dueDate !== null && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.title}
-          >
+        {reviewDay !== null && (
+          <AppText variant="caption" color="textSecondary" maxFontScale={MAX_FONT_SCALE.title}>
             {t('detail.nextReview', {
-              date: formatRelativeDate(dueDate < today ? today : dueDate, today),
+              date: formatRelativeDate(reviewDay, today),
             })}
           </AppText>
         )}

@@ -9,18 +9,17 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import {
-  getSwipeDirection,
-  SWIPE_ACTIVE_OFFSET_X,
-  SWIPE_FAIL_OFFSET_Y,
-} from '@/components/ui/swipe';
+import { getSwipeDirection, SWIPE_ACTIVE_OFFSET_X } from '@/components/ui/swipe';
 import { TRANSITION_MS } from '@/constants/timing';
-import { isNameId, NAME_COUNT } from '@/content/names';
+import { getName, isNameId, NAME_COUNT } from '@/content/names';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { NamePage } from './NamePage';
 
 /** The strip at the left edge that is left to the iOS back swipe. */
 const BACK_SWIPE_WIDTH = 28;
+/** A finger that moves this far vertically is scrolling the page. */
+const SCROLL_THRESHOLD = 10;
 
 interface NamePagerProps {
   nameId: number;
@@ -34,33 +33,35 @@ interface NamePagerProps {
 export function NamePager({ nameId, onChange }: NamePagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const position = useSharedValue(nameId);
-  const [passingIds, setPassingIds] = useState<readonly number[]>([]);
+  const [adjacentPageIds, setAdjacentPageIds] = useState<readonly number[]>([]);
+
+  useAnnouncement(getName(nameId).phonetic);
 
   function showNeighbors(): void {
-    setPassingIds([nameId - 1, nameId + 1].filter(isNameId));
+    setAdjacentPageIds([nameId - 1, nameId + 1].filter(isNameId));
   }
 
   function changeName(nextId: number): void {
-    setPassingIds([nameId]);
+    setAdjacentPageIds([nameId]);
     onChange(nextId);
   }
 
-  const settleOn = useCallback(
+  const animateToPage = useCallback(
     (targetId: number) => {
       position.set(
         withTiming(targetId, { duration: TRANSITION_MS }, (isFinished) => {
-          if (isFinished) scheduleOnRN(setPassingIds, []);
+          if (isFinished) scheduleOnRN(setAdjacentPageIds, []);
         }),
       );
     },
     [position],
   );
 
-  useEffect(() => settleOn(nameId), [nameId, settleOn]);
+  useEffect(() => animateToPage(nameId), [nameId, animateToPage]);
 
   const panGesture = usePanGesture({
     activeOffsetX: SWIPE_ACTIVE_OFFSET_X,
-    failOffsetY: SWIPE_FAIL_OFFSET_Y,
+    failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
     testID: 'name-pager',
     hitSlop: { left: -BACK_SWIPE_WIDTH },
     onActivate: () => {
@@ -71,7 +72,7 @@ export function NamePager({ nameId, onChange }: NamePagerProps): ReactElement {
     },
     onDeactivate: (event) => {
       const targetId = clamp(nameId - getSwipeDirection(event, width), 1, NAME_COUNT);
-      scheduleOnRN(targetId === nameId ? settleOn : changeName, targetId);
+      scheduleOnRN(targetId === nameId ? animateToPage : changeName, targetId);
     },
   });
 
@@ -86,7 +87,7 @@ export function NamePager({ nameId, onChange }: NamePagerProps): ReactElement {
           <View style={[styles.page, { left: nameId * width, width }]}>
             <NamePage nameId={nameId} onChange={changeName} />
           </View>
-          {passingIds.map((id) => (
+          {adjacentPageIds.map((id) => (
             <View key={id} aria-hidden style={[styles.page, { left: id * width, width }]}>
               <NamePage nameId={id} onChange={changeName} />
             </View>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
+import { getVerseTranslation } from '@/content/names';
 import type { Language, Name } from '@/content/types';
 import { splitVerse } from '@/content/verseHighlight';
 import { useColors } from '@/hooks/useColors';
@@ -19,6 +20,7 @@ export function VerseCard({ name, language }: { name: Name; language: Language }
   const { t } = useTranslation();
   const colors = useColors();
   const { before, highlight, after } = splitVerse(name);
+  const translation = getVerseTranslation(name, language);
   return (
     <Card title={t('detail.verse')}>
       <ArabicText variant="verse">
@@ -28,9 +30,7 @@ export function VerseCard({ name, language }: { name: Name; language: Language }
         </Text>
         {attachPauseMarks(after)}
       </ArabicText>
-      {language !== 'ar' && (
-        <AppText language={language}>{language === 'fr' ? name.verseFr : name.verseEn}</AppText>
-      )}
+      {translation !== null && <AppText language={language}>{translation}</AppText>}
       <View style={[styles.source, { borderColor: colors.border }]}>
         <AppText variant="captionBold" color="primary">
           {t('detail.verseReference', { suraName: name.suraName, reference: name.verseRef })}

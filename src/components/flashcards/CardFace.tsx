@@ -33,7 +33,7 @@ export function CardFace({
   const { isShort } = useContentLayout();
   const content = (
     <View style={[styles.frame, { borderColor: isOnHero ? colors.heroBorder : colors.border }]}>
-      <ScrollView contentContainerStyle={styles.scrollContent}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
         {onFlip ? (
           <Pressable
             role="button"
@@ -61,7 +61,7 @@ export function CardFace({
           variant="caption"
           color={isOnHero ? 'onHeroSecondary' : 'textSecondary'}
           align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          maxFontScale={MAX_FONT_SCALE.control}
           style={styles.hint}
         >
           {hint}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScoreHero } from '@/components/learn/ScoreHero';
+import { SummaryHero } from '@/components/learn/SummaryHero';
 import { SummaryScreen } from '@/components/learn/SummaryScreen';
 import { NameSection } from '@/components/names/NameSection';
+import { ScoreRing } from '@/components/ui/ScoreRing';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { useCurrentStreak } from '@/hooks/useAppStores';
 import type { FlashcardSummary } from '@/hooks/useFlashcardSession';
@@ -29,12 +30,12 @@ export function FlashcardResults({
         missedCount > 0 ? { label: t('summary.reviewMissed'), onPress: onReviewMissed } : undefined
       }
     >
-      <ScoreHero
-        score={knownCount}
-        total={knownCount + missedCount}
+      <SummaryHero
         title={t('flashcards.finished')}
         message={t('progress.streak', { count: streak })}
-      />
+      >
+        <ScoreRing value={knownCount} total={knownCount + missedCount} />
+      </SummaryHero>
       <StatTiles
         stats={[
           { value: knownCount, label: t('flashcards.knownCount', { count: knownCount }) },

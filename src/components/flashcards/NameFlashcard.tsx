@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ArabicName } from '@/components/names/ArabicName';
 import { NameTranslation } from '@/components/names/NameTranslation';
@@ -12,6 +12,7 @@ import { SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { getMeaning, getTranslation } from '@/content/names';
 import type { Name } from '@/content/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStores, useLanguage } from '@/hooks/useAppStores';
 import { useColors } from '@/hooks/useColors';
 import { useContentLayout } from '@/hooks/useContentLayout';
@@ -26,11 +27,7 @@ function NameFront({ name }: { name: Name }): ReactElement {
   return (
     <View style={[styles.column, { gap: isShort ? 0 : SPACING.lg }]}>
       <Star size={44} stroke="heroAccent">
-        <AppText
-          variant="captionBold"
-          color="heroAccent"
-          maxFontSizeMultiplier={MAX_FONT_SCALE.none}
-        >
+        <AppText variant="captionBold" color="heroAccent" maxFontScale={MAX_FONT_SCALE.none}>
           {name.id}
         </AppText>
       </Star>
@@ -55,7 +52,7 @@ function NameExplanation({ name, isOnHero }: { name: Name; isOnHero: boolean }):
         fontSize={isShort ? 32 : 54}
         maxWidth={contentWidth - FACE_INSET}
       />
-      <AppText variant="bodyMedium" color={secondaryColor} align="center">
+      <AppText variant="bodySemiBold" color={secondaryColor} align="center">
         {name.phonetic}
       </AppText>
       <View
@@ -69,13 +66,13 @@ function NameExplanation({ name, isOnHero }: { name: Name; isOnHero: boolean }):
         variant="heading"
         color={isOnHero ? 'onHero' : 'text'}
         align="center"
+        style={styles.translation}
       />
       <LocalizedText
         language={language}
         variant={isShort ? 'caption' : 'body'}
         color={secondaryColor}
         align="center"
-        style={styles.meaning}
       >
         {getMeaning(name, language)}
       </LocalizedText>
@@ -88,11 +85,7 @@ export function QuestionCard({ name }: { name: Name }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const [isFlipped, setIsFlipped] = useState(false);
-  const visibleText = isFlipped ? getTranslation(name, language) : name.phonetic;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(visibleText);
-  }, [visibleText]);
+  useAnnouncement(isFlipped ? getTranslation(name, language) : name.phonetic);
 
   return (
     <FlipView
@@ -128,11 +121,7 @@ export function IntroductionCard({ name }: { name: Name }): ReactElement {
   const { t } = useTranslation();
   const { playerStore } = useAppStores();
 
-  useEffect(() => {
-    const { stopClip, toggleClip } = playerStore.getState();
-    stopClip();
-    toggleClip(name.id);
-  }, [name.id, playerStore]);
+  useEffect(() => playerStore.getState().playClip(name.id), [name.id, playerStore]);
 
   return (
     <CardFace name={name} isOnHero hint={t('flashcards.introductionHint')}>
@@ -147,5 +136,5 @@ export function IntroductionCard({ name }: { name: Name }): ReactElement {
 const styles = StyleSheet.create({
   column: { alignItems: 'center', alignSelf: 'stretch' },
   rule: { width: 40, height: 2, borderRadius: 1 },
-  meaning: { marginTop: SPACING.sm },
+  translation: { marginBottom: SPACING.sm },
 });

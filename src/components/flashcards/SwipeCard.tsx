@@ -12,16 +12,14 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Chip } from '@/components/ui/Chip';
-import {
-  getSwipeDirection,
-  SWIPE_ACTIVE_OFFSET_X,
-  SWIPE_FAIL_OFFSET_Y,
-} from '@/components/ui/swipe';
+import { getSwipeDirection, SWIPE_ACTIVE_OFFSET_X } from '@/components/ui/swipe';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { TRANSITION_MS } from '@/constants/timing';
 import { useColors } from '@/hooks/useColors';
 
 const FULL_TINT_DISTANCE = 60;
+/** Generous, because a thumb swipes in an arc and a card rarely scrolls. */
+const SCROLL_THRESHOLD = 24;
 const MAX_TILT_DEGREES = 12;
 
 function AnswerTint({
@@ -86,7 +84,7 @@ export function SwipeCard({
 
   const panGesture = usePanGesture({
     activeOffsetX: SWIPE_ACTIVE_OFFSET_X,
-    failOffsetY: SWIPE_FAIL_OFFSET_Y,
+    failOffsetY: [-SCROLL_THRESHOLD, SCROLL_THRESHOLD],
     testID: 'flashcard',
     enabled: isAnswerable && pendingAnswer === null,
     onActivate: () => {

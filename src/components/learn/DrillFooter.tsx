@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { SPACING } from '@/constants/layout';
 import { createFreeDeck } from '@/domain/flashcards';
-import { DEFAULT_QUIZ_OPTIONS } from '@/domain/quiz';
+import { DEFAULT_QUIZ_SETTINGS } from '@/domain/quiz';
 import { useContentLayout } from '@/hooks/useContentLayout';
 
 import { MODE_ICONS } from './modeIcons';
@@ -33,7 +33,7 @@ export function DrillFooter({ nameIds }: { nameIds: readonly number[] }): ReactE
           icon={hasLargeText ? undefined : MODE_ICONS.quiz}
           label={t('quiz.title')}
           onPress={() =>
-            navigation.navigate('Quiz', { ...DEFAULT_QUIZ_OPTIONS, sourceIds: nameIds })
+            navigation.navigate('Quiz', { ...DEFAULT_QUIZ_SETTINGS, sourceIds: nameIds })
           }
           style={styles.button}
         />

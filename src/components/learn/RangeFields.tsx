@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { INPUT_PRESET, MAX_FONT_SCALE } from '@/constants/typography';
 import { getRangeError, type RangeInput } from '@/domain/nameSource';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
 const BOUNDS = ['first', 'last'] as const;
@@ -19,6 +20,8 @@ export function RangeFields({ range, onChange }: RangeFieldsProps): ReactElement
   const { t } = useTranslation();
   const colors = useColors();
   const error = getRangeError(range);
+  const errorText = error && t(`source.range.${error}`);
+  useAnnouncement(errorText);
   const borderColor = error ? colors.error : colors.borderStrong;
   return (
     <View style={styles.container}>
@@ -42,8 +45,8 @@ export function RangeFields({ range, onChange }: RangeFieldsProps): ReactElement
         ))}
       </View>
       {error && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error">
-          {t(`source.range.${error}`)}
+        <AppText role="alert" variant="caption" color="error">
+          {errorText}
         </AppText>
       )}
     </View>

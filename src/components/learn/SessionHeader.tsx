@@ -22,7 +22,7 @@ export function SessionHeader({ title, position, total }: SessionHeaderProps): R
       accessibilityLabel={t('common.position', { position, total })}
       variant="caption"
       color="textSecondary"
-      maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+      maxFontScale={MAX_FONT_SCALE.control}
     >
       {position}/{total}
     </AppText>

@@ -34,7 +34,7 @@ export function SourcePicker({
   function renderDetails(kind: SourceKind): ReactElement | null {
     if (kind === 'theme') {
       return (
-        <View role="radiogroup" aria-label={t('themes.detailTitle')} style={styles.themes}>
+        <View role="radiogroup" aria-label={t('source.kind.theme')} style={styles.themes}>
           {THEMES.map(({ id, titleFr }) => (
             <ChipButton
               key={id}

@@ -18,11 +18,11 @@ export function StartFooter({ sourceSize, lengthText, onStart }: StartFooterProp
   return (
     <>
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         color="textSecondary"
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+        maxFontScale={MAX_FONT_SCALE.title}
       >
         {isEmpty ? t('source.empty') : t('source.summary', { count: sourceSize, lengthText })}
       </AppText>

@@ -35,7 +35,7 @@ export function ArabicName({
       color={color}
       align={align}
       fontSize={Math.floor(Math.min(preferredSize, maxWidth / wordWidth))}
-      maxFontSizeMultiplier={MAX_FONT_SCALE.none}
+      maxFontScale={MAX_FONT_SCALE.none}
       style={{ maxWidth }}
     >
       {name.arabic}

@@ -22,7 +22,7 @@ export function MasteryBadge({ nameId, masteryState }: MasteryBadgeProps): React
   const { fill, stroke, text } = MASTERY_COLORS[masteryState];
   return (
     <Star size={40} fill={fill} stroke={stroke}>
-      <AppText variant="captionBold" color={text} maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+      <AppText variant="captionBold" color={text} maxFontScale={MAX_FONT_SCALE.control}>
         {nameId}
       </AppText>
     </Star>

@@ -23,7 +23,7 @@ function ProgressLine(): ReactElement {
     streak > 0 && t('names.streak', { count: streak }),
   ].filter(Boolean);
   return (
-    <AppText variant="caption" color="onHeroSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE.title}>
+    <AppText variant="caption" color="onHeroSecondary" maxFontScale={MAX_FONT_SCALE.title}>
       {parts.length > 0 ? parts.join(' · ') : t('names.tagline')}
     </AppText>
   );
@@ -45,7 +45,7 @@ export function NamesHero({ children }: { children: ReactNode }): ReactElement {
               role="heading"
               variant="screenTitle"
               color="onHero"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+              maxFontScale={MAX_FONT_SCALE.control}
             >
               {t('app.title')}
             </AppText>

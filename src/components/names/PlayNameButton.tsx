@@ -6,7 +6,7 @@ import type { Name } from '@/content/types';
 import { useAppStores, usePlayer } from '@/hooks/useAppStores';
 
 const APPEARANCES = {
-  row: { size: 'small', icon: 'play', tone: 'quiet', playingTone: 'primary' },
+  row: { size: 'small', icon: 'play', tone: 'mutedPrimary', playingTone: 'primary' },
   detail: { size: 'large', icon: 'play', tone: 'gold', playingTone: 'gold' },
   hero: { size: 'medium', icon: 'volume-medium', tone: 'overlay', playingTone: 'gold' },
   card: { size: 'medium', icon: 'volume-medium', tone: 'soft', playingTone: 'primary' },

@@ -29,11 +29,7 @@ export function ThemeHero({ theme }: { theme: Theme }): ReactElement {
           <AppText role="heading" variant="heading" color="onHero">
             {theme.titleFr}
           </AppText>
-          <ArabicText
-            variant="heading"
-            color="heroAccent"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-          >
+          <ArabicText variant="heading" color="heroAccent" maxFontScale={MAX_FONT_SCALE.control}>
             {theme.titleAr}
           </ArabicText>
         </View>

@@ -36,18 +36,10 @@ export function ThemeSectionHeader({
       style={[styles.header, !isFirst && styles.laterHeader]}
     >
       <IconTile icon={THEME_ICONS[themeId]} size="small" />
-      <AppText
-        variant="cardTitle"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.title}
-        style={styles.title}
-      >
+      <AppText variant="cardTitle" maxFontScale={MAX_FONT_SCALE.title} style={styles.title}>
         {titleFr}
       </AppText>
-      <AppText
-        variant="caption"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-        color="textSecondary"
-      >
+      <AppText variant="caption" maxFontScale={MAX_FONT_SCALE.control} color="textSecondary">
         {countText}
       </AppText>
       <Icon name="chevron-forward" color="textSecondary" size={18} />

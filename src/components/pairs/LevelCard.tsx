@@ -25,7 +25,7 @@ export function LevelCard({
   return (
     <Card action={{ label: `${title}, ${formatPairsBest(best)}`, onPress }} style={styles.card}>
       <Star size={60} fill="accentSoft" stroke="accent">
-        <AppText variant="heading" color="accentText" maxFontSizeMultiplier={MAX_FONT_SCALE.none}>
+        <AppText variant="heading" color="accentText" maxFontScale={MAX_FONT_SCALE.none}>
           {level}
         </AppText>
       </Star>

@@ -9,7 +9,7 @@ import type { PairsCard } from '@/domain/pairs';
 
 /** From the largest card to the smallest. In each, "Miséricordieux" fits on one line. */
 const LAYOUTS = [
-  { minWidth: 150, minHeight: 100, meaning: 'bodyMedium', phonetic: 'captionBold', padding: 10 },
+  { minWidth: 150, minHeight: 100, meaning: 'bodySemiBold', phonetic: 'captionBold', padding: 10 },
   { minWidth: 110, minHeight: 60, meaning: 'captionBold', phonetic: 'small', padding: 6 },
   { minWidth: 0, minHeight: 0, meaning: 'small', phonetic: 'small', padding: 3 },
 ] as const;
@@ -39,7 +39,7 @@ export function PairsCardText({
   const textProps = {
     color,
     align: 'center',
-    maxFontSizeMultiplier: MAX_FONT_SCALE.none,
+    maxFontScale: MAX_FONT_SCALE.none,
     style: { paddingHorizontal: padding },
   } as const;
 

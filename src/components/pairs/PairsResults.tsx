@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { SummaryHero } from '@/components/learn/SummaryHero';
 import { SummaryScreen } from '@/components/learn/SummaryScreen';
 import { NameSection } from '@/components/names/NameSection';
-import { AppText } from '@/components/ui/AppText';
-import { HeroSurface } from '@/components/ui/HeroSurface';
 import { Icon } from '@/components/ui/Icon';
 import { Star } from '@/components/ui/Star';
 import { StatTiles } from '@/components/ui/StatTiles';
-import { SPACING } from '@/constants/layout';
+import { findPairsBest } from '@/domain/gameResults';
 import { getPairsResult, type PairsGame } from '@/domain/pairs';
 import { useRecords } from '@/hooks/useAppStores';
 import { formatDuration, formatPairsBest } from '@/locales/formatters';
-import { findPairsBest } from '@/domain/gameResults';
 
 interface PairsResultsProps {
   game: PairsGame;
@@ -30,7 +27,10 @@ export function PairsResults({ game, isNewBest, onReplay }: PairsResultsProps): 
       title={t('pairs.gameTitle', { level })}
       action={{ label: t('pairs.replay'), onPress: onReplay }}
     >
-      <HeroSurface style={styles.hero}>
+      <SummaryHero
+        title={t(isNewBest ? 'pairs.newBest' : 'pairs.finished')}
+        message={formatPairsBest(best)}
+      >
         <Star size={88} fill={isNewBest ? 'heroAccent' : 'heroDeep'} stroke="heroAccent">
           <Icon
             name={isNewBest ? 'trophy' : 'checkmark-done'}
@@ -38,19 +38,7 @@ export function PairsResults({ game, isNewBest, onReplay }: PairsResultsProps): 
             size={34}
           />
         </Star>
-        <AppText
-          role="heading"
-          variant="heading"
-          color="onHero"
-          align="center"
-          style={styles.title}
-        >
-          {t(isNewBest ? 'pairs.newBest' : 'pairs.finished')}
-        </AppText>
-        <AppText color="onHeroSecondary" align="center">
-          {formatPairsBest(best)}
-        </AppText>
-      </HeroSurface>
+      </SummaryHero>
       <StatTiles
         stats={[
           { value: moves, label: t('pairs.moves') },
@@ -61,8 +49,3 @@ export function PairsResults({ game, isNewBest, onReplay }: PairsResultsProps): 
     </SummaryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xl },
-  title: { marginTop: SPACING.md },
-});

@@ -21,7 +21,7 @@ export function MiniPlayer(): ReactElement {
   const navigation = useNavigation();
   const stop = usePlayer((player) => player.stop);
   const name = usePlayerName();
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.control };
+  const textProps = { numberOfLines: 1, maxFontScale: MAX_FONT_SCALE.control };
   return (
     <HeroSurface shape="plain" style={styles.bar}>
       <Touchable

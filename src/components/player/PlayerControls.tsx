@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { isNameId } from '@/content/names';
-import { usePlayer } from '@/hooks/useAppStores';
+import { getAdjacentIndex } from '@/domain/playlistOrder';
+import { usePlayer, useRecords } from '@/hooks/useAppStores';
 
 import { PlayPauseButton } from './PlayPauseButton';
 
-export function PlayerControls({ nameId }: { nameId: number }): ReactElement {
+export function PlayerControls(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const index = useRecords((records) => records.settings.lastIndex);
   const { isRepeating, toggleRepeat, skipToPrevious, skipToNext } = usePlayer((player) => player);
   return (
     <View style={styles.controls}>
@@ -27,7 +28,7 @@ export function PlayerControls({ nameId }: { nameId: number }): ReactElement {
         size="large"
         tone="heroPlain"
         label={t('common.previousName')}
-        isDisabled={!isRepeating && !isNameId(nameId - 1)}
+        isDisabled={getAdjacentIndex(index, -1, isRepeating) === null}
         onPress={skipToPrevious}
       />
       <PlayPauseButton size="extraLarge" />
@@ -36,7 +37,7 @@ export function PlayerControls({ nameId }: { nameId: number }): ReactElement {
         size="large"
         tone="heroPlain"
         label={t('common.nextName')}
-        isDisabled={!isRepeating && !isNameId(nameId + 1)}
+        isDisabled={getAdjacentIndex(index, 1, isRepeating) === null}
         onPress={skipToNext}
       />
       <IconButton

@@ -51,7 +51,7 @@ export function PlayerView(): ReactElement {
           <AppText variant="caption" color="onHeroSecondary" align="center">
             {name.id}/{NAME_COUNT}
           </AppText>
-          <PlayerControls nameId={name.id} />
+          <PlayerControls />
         </View>
         <View style={styles.gapLine}>
           <AppText variant="caption" color="onHeroSecondary" style={styles.gapLabel}>

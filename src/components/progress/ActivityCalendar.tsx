@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { getFirstActiveDate, getMonthActivity } from '@/domain/activity';
 import { getMonthStart } from '@/domain/dates';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRecords, useToday } from '@/hooks/useAppStores';
 import { formatMonth } from '@/locales/formatters';
 
@@ -23,6 +24,7 @@ export function ActivityCalendar(): ReactElement {
   const monthActivity = getMonthActivity(activity, monthStart);
   const dayCount = monthActivity.length;
   const actionCount = monthActivity.reduce((sum, day) => sum + day.actions, 0);
+  useAnnouncement(formatMonth(monthStart));
 
   return (
     <>
@@ -37,7 +39,7 @@ export function ActivityCalendar(): ReactElement {
           />
           <AppText
             role="heading"
-            aria-live="polite"
+
             variant="cardTitle"
             align="center"
             style={styles.month}

@@ -42,7 +42,7 @@ export function ActivityStrip({ onPress }: { onPress: () => void }): ReactElemen
             <AppText
               variant={isToday ? 'captionBold' : 'caption'}
               color={isToday ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+              maxFontScale={MAX_FONT_SCALE.title}
             >
               {formatWeekdayInitial(day.date)}
             </AppText>

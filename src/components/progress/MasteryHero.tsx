@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { HeroSurface } from '@/components/ui/HeroSurface';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { NAME_COUNT } from '@/content/names';
 import { countMasteryStates } from '@/domain/progressSummary';
 import { MASTERY_STATES } from '@/domain/records';
@@ -64,13 +64,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xl,
-    paddingVertical: SPACING.lg,
+    paddingVertical: SPACING.md,
   },
   narrowHero: { gap: SPACING.md, paddingHorizontal: SPACING.md },
   stackedHero: { flexDirection: 'column' },
   counts: { flex: 1 },
   stackedCounts: { alignSelf: 'stretch' },
-  countRow: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  countRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
   countLabel: { flex: 1 },
 });

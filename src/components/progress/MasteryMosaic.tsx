@@ -45,7 +45,7 @@ const StarNumber = memo(function StarNumber({
       variant="tiny"
       color={MASTERY_COLORS[masteryState].text}
       align="center"
-      maxFontSizeMultiplier={MAX_FONT_SCALE.none}
+      maxFontScale={MAX_FONT_SCALE.none}
       style={[
         styles.number,
         { left: `${(column / COLUMN_COUNT) * 100}%`, top: `${((row + 0.5) / ROW_COUNT) * 100}%` },
@@ -74,43 +74,44 @@ export function MasteryMosaic(): ReactElement {
       title={t('progress.mosaic')}
       action={{ label: t('progress.mosaicLabel', counts), onPress: openNames }}
     >
-      <View aria-hidden style={styles.mosaic}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={`0 0 ${COLUMN_COUNT * CELL_SIZE} ${ROW_COUNT * CELL_SIZE}`}
-        >
-          {MASTERY_STATES.filter((masteryState) => counts[masteryState] > 0).map((masteryState) => (
-            <Path
-              key={masteryState}
-              d={getNameIdsInState(progress, masteryState)
-                .map((nameId) => STAR_PATHS[nameId - 1])
-                .join('')}
-              fill={colors[MASTERY_COLORS[masteryState].fill]}
-              stroke={colors[MASTERY_COLORS[masteryState].stroke]}
-              strokeLinejoin="round"
+      <View aria-hidden style={styles.column}>
+        <View style={styles.mosaic}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${COLUMN_COUNT * CELL_SIZE} ${ROW_COUNT * CELL_SIZE}`}
+          >
+            {MASTERY_STATES.filter((masteryState) => counts[masteryState] > 0).map(
+              (masteryState) => (
+                <Path
+                  key={masteryState}
+                  d={getNameIdsInState(progress, masteryState)
+                    .map((nameId) => STAR_PATHS[nameId - 1])
+                    .join('')}
+                  fill={colors[MASTERY_COLORS[masteryState].fill]}
+                  stroke={colors[MASTERY_COLORS[masteryState].stroke]}
+                  strokeLinejoin="round"
+                />
+              ),
+            )}
+          </Svg>
+          {NAME_IDS.map((nameId) => (
+            <StarNumber
+              key={nameId}
+              nameId={nameId}
+              masteryState={getMasteryState(progress, nameId)}
             />
           ))}
-        </Svg>
-        {NAME_IDS.map((nameId) => (
-          <StarNumber
-            key={nameId}
-            nameId={nameId}
-            masteryState={getMasteryState(progress, nameId)}
-          />
-        ))}
+        </View>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  mosaic: {
-    width: '100%',
-    maxWidth: 400,
-    alignSelf: 'center',
-    aspectRatio: COLUMN_COUNT / ROW_COUNT,
-  },
+  // Yoga derives an aspect ratio's height before it applies `maxWidth`, hence two views.
+  column: { width: '100%', maxWidth: 400, alignSelf: 'center' },
+  mosaic: { aspectRatio: COLUMN_COUNT / ROW_COUNT },
   number: {
     position: 'absolute',
     width: `${100 / COLUMN_COUNT}%`,

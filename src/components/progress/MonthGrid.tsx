@@ -30,7 +30,7 @@ function DayCell({ day, isToday }: { day: ActivityDay; isToday: boolean }): Reac
       <AppText
         variant={isActive || isToday ? 'captionBold' : 'caption'}
         color={isActive ? foreground : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        maxFontScale={MAX_FONT_SCALE.control}
       >
         {formatDayOfMonth(day.date)}
       </AppText>
@@ -51,11 +51,7 @@ export function MonthGrid({ monthStart, today, monthActivity }: MonthGridProps):
       <View aria-hidden style={styles.week}>
         {[...t('calendar.weekdayInitials')].map((initial, index) => (
           <View key={index} style={styles.cell}>
-            <AppText
-              variant="small"
-              color="textSecondary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.title}
-            >
+            <AppText variant="small" color="textSecondary" maxFontScale={MAX_FONT_SCALE.title}>
               {initial}
             </AppText>
           </View>

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { toLocalDate } from '@/domain/dates';
-import { getRecentQuizResults } from '@/domain/gameResults';
+import { getRecentQuizResults, RECENT_QUIZ_RESULT_COUNT } from '@/domain/gameResults';
 import type { QuizResult } from '@/domain/records';
 import { useRecords, useToday } from '@/hooks/useAppStores';
 import { useColors } from '@/hooks/useColors';
@@ -37,7 +37,7 @@ function ScoreBar({ result, isLatest }: { result: QuizResult; isLatest: boolean 
       onPress={() => navigation.navigate('PastQuiz', { result })}
       style={styles.column}
     >
-      <AppText variant="captionBold" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+      <AppText variant="captionBold" maxFontScale={MAX_FONT_SCALE.control}>
         {correct}/{total}
       </AppText>
       <View
@@ -50,7 +50,7 @@ function ScoreBar({ result, isLatest }: { result: QuizResult; isLatest: boolean 
         variant="small"
         color="textSecondary"
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.none}
+        maxFontScale={MAX_FONT_SCALE.none}
       >
         {formatShortDate(date, today)}
       </AppText>
@@ -88,6 +88,11 @@ export function RecentQuizzesCard(): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
-  column: { width: '20%', alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
+  column: {
+    width: `${100 / RECENT_QUIZ_RESULT_COUNT}%`,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
   bar: { width: 34, borderRadius: RADIUS.tile - 2 },
 });

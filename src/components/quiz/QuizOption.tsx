@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { getTranslation } from '@/content/names';
 import type { Name } from '@/content/types';
+import type { OptionStatus } from '@/domain/quiz';
 import type { QuizDirection } from '@/domain/records';
 import { useLanguage } from '@/hooks/useAppStores';
 import { useColors } from '@/hooks/useColors';
@@ -26,8 +27,6 @@ const APPEARANCES = {
   },
   wrong: { background: 'errorSoft', border: 'error', text: 'error', icon: 'close-circle' },
 } as const;
-
-export type OptionStatus = keyof typeof APPEARANCES;
 
 interface QuizOptionProps {
   name: Name;
@@ -60,10 +59,10 @@ export function QuizOption({ name, direction, status, onPress }: QuizOptionProps
       ]}
     >
       {showsMeaning ? (
-        <NameTranslation name={name} variant="bodyMedium" color={text} style={styles.text} />
+        <NameTranslation name={name} variant="bodySemiBold" color={text} style={styles.text} />
       ) : (
         <View style={[styles.text, hasLargeText ? styles.stackedName : styles.inlineName]}>
-          <AppText variant="bodyMedium" color={text} style={!hasLargeText && styles.text}>
+          <AppText variant="bodySemiBold" color={text} style={!hasLargeText && styles.text}>
             {name.phonetic}
           </AppText>
           <ArabicName

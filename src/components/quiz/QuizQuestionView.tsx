@@ -1,18 +1,20 @@
-import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { NameTranslation } from '@/components/names/NameTranslation';
 import { AppText } from '@/components/ui/AppText';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { getName, getTranslation } from '@/content/names';
-import type { Name } from '@/content/types';
-import type { QuizQuestion } from '@/domain/quiz';
+import type { Language, Name } from '@/content/types';
+import { getOptionStatus, type QuizQuestion } from '@/domain/quiz';
 import type { QuizDirection } from '@/domain/records';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLanguage } from '@/hooks/useAppStores';
 import { useContentLayout } from '@/hooks/useContentLayout';
+import { i18n } from '@/locales/i18n';
 
-import { type OptionStatus, QuizOption } from './QuizOption';
+import { QuizOption } from './QuizOption';
 import { QuizPrompt } from './QuizPrompt';
 
 /** Says which name, or which meaning, a wrong choice belongs to. */
@@ -34,6 +36,24 @@ function WrongChoiceNote({
   );
 }
 
+/** The question, then its outcome, which after a wrong choice explains both names. */
+function getAnnouncement(
+  name: Name,
+  chosenId: number | undefined,
+  direction: QuizDirection,
+  language: Language,
+): string {
+  const texts = { phonetic: name.phonetic, translation: getTranslation(name, language) };
+  if (chosenId === undefined) return i18n.t(`quiz.announcement.${direction}`, texts);
+  if (chosenId === name.id) return i18n.t('quiz.announcement.correct');
+  const chosenName = getName(chosenId);
+  return i18n.t('quiz.announcement.wrong', {
+    ...texts,
+    chosenPhonetic: chosenName.phonetic,
+    chosenTranslation: getTranslation(chosenName, language),
+  });
+}
+
 interface QuizQuestionViewProps {
   question: QuizQuestion;
   direction: QuizDirection;
@@ -42,42 +62,29 @@ interface QuizQuestionViewProps {
 }
 
 export function QuizQuestionView({
-  question: { nameId, optionIds },
+  question,
   direction,
   chosenId,
   onChoose,
 }: QuizQuestionViewProps): ReactElement {
-  const { t } = useTranslation();
   const language = useLanguage();
   const { isShort } = useContentLayout();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { nameId, optionIds } = question;
   const name = getName(nameId);
   const isAnswered = chosenId !== undefined;
   const isWrong = isAnswered && chosenId !== nameId;
 
-  const texts = { phonetic: name.phonetic, translation: getTranslation(name, language) };
-  const announcement = isAnswered
-    ? t(isWrong ? 'quiz.announcement.wrong' : 'quiz.announcement.correct', texts)
-    : t(`quiz.announcement.${direction}`, texts);
+  useAnnouncement(getAnnouncement(name, chosenId, direction, language));
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
-
-  function getOptionStatus(optionId: number): OptionStatus {
-    if (!isAnswered) return 'open';
-    if (optionId === nameId) return 'correct';
-    return optionId === chosenId ? 'wrong' : 'locked';
-  }
-
-  function revealNote(): void {
+  function scrollToNote(): void {
     if (isWrong) scrollRef.current?.scrollToEnd();
   }
 
   return (
     <ScrollView
       ref={scrollRef}
-      onContentSizeChange={revealNote}
+      onContentSizeChange={scrollToNote}
       contentContainerStyle={[styles.content, { gap: isShort ? SPACING.sm : SPACING.md }]}
     >
       <QuizPrompt name={name} direction={direction} isAnswered={isAnswered} />
@@ -86,7 +93,7 @@ export function QuizQuestionView({
           key={optionId}
           name={getName(optionId)}
           direction={direction}
-          status={getOptionStatus(optionId)}
+          status={getOptionStatus(question, optionId, chosenId)}
           onPress={() => onChoose(optionId)}
         />
       ))}

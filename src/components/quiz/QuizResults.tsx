@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScoreHero } from '@/components/learn/ScoreHero';
+import { SummaryHero } from '@/components/learn/SummaryHero';
 import { SummaryScreen } from '@/components/learn/SummaryScreen';
 import { NameSection } from '@/components/names/NameSection';
 import { StreakCard } from '@/components/progress/StreakCard';
+import { ScoreRing } from '@/components/ui/ScoreRing';
 import { toLocalDate } from '@/domain/dates';
 import { createFreeDeck } from '@/domain/flashcards';
 import type { QuizResult } from '@/domain/records';
@@ -38,12 +39,12 @@ export function QuizResults({ result, newlyMasteredIds }: QuizResultsProps): Rea
           : undefined
       }
     >
-      <ScoreHero
-        score={correct}
-        total={total}
+      <SummaryHero
         title={hasMissedNames ? t('quiz.correctCount', { count: correct }) : t('quiz.perfect')}
         message={`${t(`quiz.direction.${direction}`)} · ${formatRelativeDate(toLocalDate(date), today)}`}
-      />
+      >
+        <ScoreRing value={correct} total={total} />
+      </SummaryHero>
       {newlyMasteredIds && (
         <>
           <StreakCard hasStrip={false} />

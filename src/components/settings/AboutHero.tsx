@@ -20,7 +20,7 @@ export function AboutHero(): ReactElement {
           variant="name"
           color="heroAccent"
           align="center"
-          maxFontSizeMultiplier={MAX_FONT_SCALE.none}
+          maxFontScale={MAX_FONT_SCALE.none}
         >
           {t('app.arabicName')}
         </ArabicText>

@@ -22,15 +22,17 @@ export function ReminderSettings(): ReactElement {
   const colors = useColors();
   const navigation = useNavigation();
   const { reminderStore, services } = useAppStores();
-  const { problem, scheduledNameId, turnOn, turnOff, edit, remove } = useStore(reminderStore);
+  const { problem, scheduledNameId, turnOn, turnOff, editReminder, removeReminder } =
+    useStore(reminderStore);
   const storedReminder = useRecords((records) => records.reminder);
   const [isPickingTime, setIsPickingTime] = useState(false);
   const { enabled, hour, minute, nameId } = storedReminder ?? DEFAULT_REMINDER;
+  // The browser preview's Switch takes the colour of a checked thumb under a second name.
   const thumbColors = { thumbColor: colors.onHero, activeThumbColor: colors.onHero };
 
   function confirmTime(time: TimeOfDay): void {
     setIsPickingTime(false);
-    void edit(time);
+    void editReminder(time);
   }
 
   return (
@@ -43,7 +45,7 @@ export function ReminderSettings(): ReactElement {
       <RowGroup>
         <ControlRow icon="notifications-outline" title={t('reminder.notificationTitle')}>
           <Switch
-            aria-label={t('reminder.channelName')}
+            accessibilityLabel={t('reminder.title')}
             value={enabled}
             onValueChange={(isOn) => (isOn ? turnOn() : turnOff())}
             trackColor={{ false: colors.borderStrong, true: colors.primary }}
@@ -68,7 +70,7 @@ export function ReminderSettings(): ReactElement {
             icon="notifications-off-outline"
             title={t('reminder.remove')}
             isDestructive
-            onPress={remove}
+            onPress={removeReminder}
           />
         )}
       </RowGroup>

@@ -5,10 +5,13 @@ import type { ColorName } from '@/constants/colors';
 import { MAX_FONT_SCALE, TEXT_PRESETS, type TextVariant } from '@/constants/typography';
 import type { Language } from '@/content/types';
 import { useColors } from '@/hooks/useColors';
+import { useFontScale } from '@/hooks/useFontScale';
 
 const TITLE_FONT_SIZE = 22;
 
-export interface StyledTextProps extends TextProps {
+export interface StyledTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
+  /** The limit of the system text scale. */
+  maxFontScale?: number;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
 }
@@ -29,17 +32,21 @@ export function AppText({
   color = 'text',
   align,
   language,
+  maxFontScale,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
-  const isTitle = TEXT_PRESETS[variant].fontSize >= TITLE_FONT_SIZE;
+  const { fontSize, lineHeight } = TEXT_PRESETS[variant];
+  const defaultMaxScale = fontSize >= TITLE_FONT_SIZE ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.text;
+  const scale = useFontScale(maxFontScale ?? defaultMaxScale);
+  const scaledStyle = scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <Text
-      maxFontSizeMultiplier={isTitle ? MAX_FONT_SCALE.title : MAX_FONT_SCALE.text}
+      allowFontScaling={false}
       {...(language && getLanguageProps(language))}
       {...textProps}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], scaledStyle, { color: colors[color], textAlign: align }, style]}
     />
   );
 }

@@ -44,7 +44,7 @@ export function Button({
         variant="bodyBold"
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+        maxFontScale={MAX_FONT_SCALE.title}
         style={styles.label}
       >
         {label}

@@ -22,11 +22,7 @@ export function Chip({ label, icon, tone = 'soft' }: ChipProps): ReactElement {
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} color={foreground} size={16} />}
-      <AppText
-        variant="captionBold"
-        color={foreground}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.title}
-      >
+      <AppText variant="captionBold" color={foreground} maxFontScale={MAX_FONT_SCALE.title}>
         {label}
       </AppText>
     </View>

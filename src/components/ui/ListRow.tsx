@@ -30,7 +30,7 @@ function RowContent({
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText
-            variant="bodyMedium"
+            variant="bodySemiBold"
             color={isDestructive ? 'error' : 'text'}
             style={styles.text}
           >

@@ -10,7 +10,7 @@ import { ArabicText } from './ArabicText';
 const ARABIC_VARIANTS = {
   heading: 'heading',
   body: 'body',
-  bodyMedium: 'body',
+  bodySemiBold: 'body',
   label: 'body',
   caption: 'caption',
   captionBold: 'caption',

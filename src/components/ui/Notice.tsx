@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
 import { AppText } from './AppText';
@@ -16,17 +17,12 @@ export function Notice({
   children?: ReactNode;
 }): ReactElement {
   const colors = useColors();
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: colors.accentSoft }]}>
       <View style={styles.line}>
         <Icon name="information-circle" color="accentText" />
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="accentText"
-          style={styles.message}
-        >
+        <AppText role="alert" variant="caption" color="accentText" style={styles.message}>
           {message}
         </AppText>
       </View>

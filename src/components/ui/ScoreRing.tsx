@@ -15,7 +15,8 @@ const RING_WIDTH = 10;
 interface ScoreRingProps {
   value: number;
   total: number;
-  label: string;
+  /** Defaults to reading the figures as a score. */
+  label?: string;
 }
 
 /** A ring around "value/total" and its percentage, for a hero surface. It is gold when full. */
@@ -24,9 +25,13 @@ export function ScoreRing({ value, total, label }: ScoreRingProps): ReactElement
   const colors = useColors();
   const percent = getPercent(value, total);
   const percentText = t('common.percent', { percent });
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE.none };
+  const textProps = { maxFontScale: MAX_FONT_SCALE.none };
   return (
-    <View accessible role="img" aria-label={`${label}, ${percentText}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${label ?? t('summary.score', { score: value, total })},  ${percentText}`}
+    >
       <CircularProgress
         size={RING_SIZE}
         width={RING_WIDTH}

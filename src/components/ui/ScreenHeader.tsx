@@ -41,10 +41,10 @@ export function ScreenHeader({
       </View>
       <AppText
         role="heading"
-        variant="bodyMedium"
+        variant="bodySemiBold"
         color={isOnHero ? 'onHero' : 'text'}
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        maxFontScale={MAX_FONT_SCALE.control}
         style={styles.title}
       >
         {title}

@@ -55,7 +55,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="label"
               color={isSelected ? selectedText : text}
               align="center"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+              maxFontScale={MAX_FONT_SCALE.control}
             >
               {option.label}
             </LocalizedText>

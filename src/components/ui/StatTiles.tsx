@@ -31,7 +31,7 @@ export function StatTiles({ stats }: StatTilesProps): ReactElement {
               variant="caption"
               color="textSecondary"
               align="center"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.title}
+              maxFontScale={MAX_FONT_SCALE.title}
             >
               {label}
             </AppText>

@@ -5,7 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { CONTENT_COLUMN, RADIUS, SPACING } from '@/constants/layout';
+import { CONTENT_COLUMN, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/layout';
 import { TOAST_MS, TRANSITION_MS } from '@/constants/timing';
 import { useAppStores } from '@/hooks/useAppStores';
 import { useColors } from '@/hooks/useColors';
@@ -46,7 +46,7 @@ export function Toast(): ReactElement | null {
           styles.toast,
           {
             backgroundColor: colors.text,
-            boxShadow: `0 6px 20px ${colors.shadow}`,
+            boxShadow: `${FLOATING_SHADOW} ${colors.shadow}`,
           },
         ]}
       >

@@ -2,9 +2,8 @@ const DISTANCE_RATIO = 0.25;
 /** How long a released finger's velocity keeps counting toward the distance. */
 const PROJECTION_SECONDS = 0.15;
 
-// These thresholds leave taps and vertical scrolling to the views inside a gesture.
+/** Leaves taps to the views inside a gesture. */
 export const SWIPE_ACTIVE_OFFSET_X: [number, number] = [-12, 12];
-export const SWIPE_FAIL_OFFSET_Y: [number, number] = [-24, 24];
 
 interface PanEndEvent {
   translationX: number;

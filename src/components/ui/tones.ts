@@ -7,7 +7,7 @@ export const TONES = {
   accent: { background: 'accentSoft', foreground: 'accentText' },
   neutral: { background: 'surfaceMuted', foreground: 'text' },
   muted: { background: 'surfaceMuted', foreground: 'textSecondary' },
-  quiet: { background: 'surfaceMuted', foreground: 'primary' },
+  mutedPrimary: { background: 'surfaceMuted', foreground: 'primary' },
   danger: { background: 'errorSoft', foreground: 'error' },
   gold: { background: 'heroAccent', foreground: 'onHeroAccent' },
   overlay: { background: 'heroOverlay', foreground: 'onHero' },

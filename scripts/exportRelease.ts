@@ -8,7 +8,7 @@ import {
   getViolations,
   type Platform,
   readExportSummary,
-} from './release-checks';
+} from './releaseChecks';
 
 const PLATFORMS: readonly Platform[] = ['android', 'ios'];
 

@@ -5,7 +5,7 @@ import { getNewlyMasteredIds } from '@/domain/progressSummary';
 import { useAppStores } from './useAppStores';
 
 /** Returns the function that lists the names mastered since the component mounted. */
-export function useNewlyMasteredIds(): () => number[] {
+export function useGetNewlyMasteredIds(): () => number[] {
   const { recordStore } = useAppStores();
   const [initialProgress] = useState(() => recordStore.getState().progress);
   return () => getNewlyMasteredIds(initialProgress, recordStore.getState().progress);

@@ -1,24 +1,24 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { HeroSurface } from '@/components/ui/HeroSurface';
-import { ScoreRing } from '@/components/ui/ScoreRing';
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-interface ScoreHeroProps {
-  score: number;
-  total: number;
+interface SummaryHeroProps {
   title: string;
   message: string;
+  /** The ring or the star above the title. */
+  children: ReactNode;
 }
 
-export function ScoreHero({ score, total, title, message }: ScoreHeroProps): ReactElement {
-  const { t } = useTranslation();
+export function SummaryHero({ title, message, children }: SummaryHeroProps): ReactElement {
+  // A summary replaces the drill without a navigation, which a screen reader would not notice.
+  useAnnouncement(`${title}. ${message}`);
   return (
     <HeroSurface style={styles.hero}>
-      <ScoreRing value={score} total={total} label={t('summary.score', { score, total })} />
+      {children}
       <AppText role="heading" variant="heading" color="onHero" align="center" style={styles.title}>
         {title}
       </AppText>
