@@ -7,9 +7,13 @@ import type { Records } from '@/domain/records';
 import { getCurrentStreak } from '@/domain/streak';
 import type { AppStores } from '@/stores/appStores';
 import type { PlayerState } from '@/stores/playerStore';
+import type { RecordStore } from '@/stores/recordStore';
 
 /** Carries the store instances, which never change; components subscribe through selectors. */
 export const AppStoresContext = createContext<AppStores | null>(null);
+
+/** Replaces the record store for reading; see `FocusedRecords`. */
+export const RecordCopyContext = createContext<RecordStore | null>(null);
 
 export function useAppStores(): AppStores {
   const stores = use(AppStoresContext);
@@ -20,7 +24,8 @@ export function useAppStores(): AppStores {
 }
 
 export function useRecords<Value>(selectValue: (records: Records) => Value): Value {
-  return useStore(useAppStores().recordStore, selectValue);
+  const { recordStore } = useAppStores();
+  return useStore(use(RecordCopyContext) ?? recordStore, selectValue);
 }
 
 export function usePlayer<Value>(selectValue: (player: PlayerState) => Value): Value {

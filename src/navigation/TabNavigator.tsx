@@ -7,6 +7,7 @@ import { ProgressScreen } from '@/screens/ProgressScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 
 import { FloatingTabBar } from './FloatingTabBar';
+import { FocusedRecords } from './FocusedRecords';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
+      screenLayout={({ children }) => <FocusedRecords>{children}</FocusedRecords>}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Names" component={NamesScreen} />
