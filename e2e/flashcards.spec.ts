@@ -67,6 +67,18 @@ test('a drag that is taken back neither answers nor flips the card', async ({ pa
   await expect(page.getByTestId('flashcard-face')).not.toContainText('Le Tout Miséricordieux');
 });
 
+test('a card can be turned after a drag that is taken back', async ({ page }) => {
+  await startFlashcards(page, 1, 1);
+  await dragHorizontally(page, 40);
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+  await page.waitForTimeout(1000);
+
+  await page.getByTestId('flashcard-face').click();
+
+  await expect(getButton(page, /Le Tout Miséricordieux/)).toBeVisible();
+});
+
 test('a tap turns the card to its meaning', async ({ page }) => {
   await startFlashcards(page, 1, 1);
 

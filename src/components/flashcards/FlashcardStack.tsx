@@ -24,7 +24,6 @@ export function FlashcardStack({
   const colors = useColors();
   const card = getCurrentCard(session);
   const hasNextCard = session.cardIndex < session.cards.length - 1;
-  const CardContent = card?.kind === 'introduction' ? IntroductionCard : QuestionCard;
   return (
     <View style={styles.area}>
       <View style={styles.stack}>
@@ -42,9 +41,14 @@ export function FlashcardStack({
             isAnswerable={card.kind === 'question'}
             pendingAnswer={pendingAnswer}
             onAnswer={onAnswer}
-          >
-            <CardContent name={getName(card.nameId)} />
-          </SwipeCard>
+            renderContent={(isMoving) =>
+              card.kind === 'question' ? (
+                <QuestionCard name={getName(card.nameId)} isMoving={isMoving} />
+              ) : (
+                <IntroductionCard name={getName(card.nameId)} />
+              )
+            }
+          />
         )}
       </View>
     </View>

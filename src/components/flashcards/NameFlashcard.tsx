@@ -81,11 +81,15 @@ function NameExplanation({ name, isOnHero }: { name: Name; isOnHero: boolean }):
 }
 
 /** The name on the front; a tap turns the card to its translation and meaning. */
-export function QuestionCard({ name }: { name: Name }): ReactElement {
+export function QuestionCard({ name, isMoving }: { name: Name; isMoving: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const [isFlipped, setIsFlipped] = useState(false);
   useAnnouncement(isFlipped ? getTranslation(name, language) : name.phonetic);
+
+  function flipCard(): void {
+    if (!isMoving) setIsFlipped(!isFlipped);
+  }
 
   return (
     <FlipView
@@ -96,7 +100,7 @@ export function QuestionCard({ name }: { name: Name }): ReactElement {
           isOnHero
           hint={t('flashcards.flipHint')}
           isHidden={isFlipped}
-          onFlip={() => setIsFlipped(true)}
+          onFlip={flipCard}
         >
           <NameFront name={name} />
         </CardFace>
@@ -107,7 +111,7 @@ export function QuestionCard({ name }: { name: Name }): ReactElement {
           isOnHero={false}
           hint={t('flashcards.swipeHint')}
           isHidden={!isFlipped}
-          onFlip={() => setIsFlipped(false)}
+          onFlip={flipCard}
         >
           <NameExplanation name={name} isOnHero={false} />
         </CardFace>

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -52,7 +52,8 @@ function AnswerTint({
 }
 
 interface SwipeCardProps {
-  children: ReactNode;
+  /** `isMoving` lasts until the card is back at rest, so the end of a drag is not also a tap. */
+  renderContent: (isMoving: boolean) => ReactNode;
   /** An introduction leaves like a question, but takes no swipe and shows no tint. */
   isAnswerable: boolean;
   /** Once set, the card leaves the screen on the side of this answer. */
@@ -62,7 +63,7 @@ interface SwipeCardProps {
 
 /** A card that follows the finger: right is "Je sais", left is "À revoir". */
 export function SwipeCard({
-  children,
+  renderContent,
   isAnswerable,
   pendingAnswer,
   onAnswer,
@@ -70,7 +71,7 @@ export function SwipeCard({
   const { width } = useWindowDimensions();
   const offsetX = useSharedValue(0);
   const entrance = useSharedValue(0);
-  const [isDragging, setIsDragging] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
 
   useEffect(() => {
     entrance.set(withTiming(1, { duration: TRANSITION_MS }));
@@ -88,16 +89,19 @@ export function SwipeCard({
     testID: 'flashcard',
     enabled: isAnswerable && pendingAnswer === null,
     onActivate: () => {
-      scheduleOnRN(setIsDragging, true);
+      scheduleOnRN(setIsMoving, true);
     },
     onUpdate: ({ translationX }) => {
       offsetX.set(translationX);
     },
     onDeactivate: (event) => {
-      scheduleOnRN(setIsDragging, false);
       const direction = getSwipeDirection(event, width);
       if (direction === 0) {
-        offsetX.set(withTiming(0, { duration: TRANSITION_MS }));
+        offsetX.set(
+          withTiming(0, { duration: TRANSITION_MS }, (isFinished) => {
+            if (isFinished) scheduleOnRN(setIsMoving, false);
+          }),
+        );
       } else {
         scheduleOnRN(onAnswer, direction > 0);
       }
@@ -116,9 +120,7 @@ export function SwipeCard({
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <Animated.View style={[styles.card, animatedStyle]}>
-        {children}
-        {/* Covers the faces, so that the end of a drag is not also a tap on one. */}
-        {isDragging && <View style={StyleSheet.absoluteFill} />}
+        {renderContent(isMoving)}
         {isAnswerable && <AnswerTint isKnown offsetX={offsetX} />}
         {isAnswerable && <AnswerTint isKnown={false} offsetX={offsetX} />}
       </Animated.View>
