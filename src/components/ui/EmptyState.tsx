@@ -22,7 +22,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       <Star size={84} fill="accentSoft" stroke="accent">
         <Icon name={icon} color="accentText" size={30} />
       </Star>
-      <AppText role="heading" variant="heading" align="center">
+      <AppText role="heading" aria-level={1} variant="heading" align="center">
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">
